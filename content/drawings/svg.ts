@@ -51,3 +51,9 @@ export function rotateShape(body: string, degrees: number, centerX = 0, centerY 
 export function mirrorShape(body: string, axisX = 0): string {
   return `<g transform="translate(${2 * axisX} 0) scale(-1 1)">${body}</g>`;
 }
+
+/** Keeps the part of `body` inside `pathData`. The clip id derives from the path, so nested drawings cannot collide. */
+export function clipShape(body: string, pathData: string): string {
+  const id = `clip-${pathData.replace(/[^\w.-]+/g, '_')}`;
+  return `<clipPath id="${id}"><path d="${pathData}"/></clipPath><g clip-path="url(#${id})">${body}</g>`;
+}
