@@ -1,11 +1,5 @@
 export type Subject =
-  | 'unspecified'
-  | 'citizen'
-  | 'driver'
-  | 'owner'
-  | 'official'
-  | 'soleTrader'
-  | 'legalEntity';
+  'unspecified' | 'citizen' | 'driver' | 'owner' | 'official' | 'soleTrader' | 'legalEntity';
 
 export type MonthPenaltyKind =
   | 'deprivation'

@@ -149,15 +149,7 @@ export interface Sign {
 }
 
 export type ActType =
-  | 'order'
-  | 'plenum'
-  | 'ruling'
-  | 'convention'
-  | 'standard'
-  | 'inspection'
-  | 'roads'
-  | 'decree'
-  | 'law';
+  'order' | 'plenum' | 'ruling' | 'convention' | 'standard' | 'inspection' | 'roads' | 'decree' | 'law';
 
 export interface ActSection extends Wording {
   id: string;
