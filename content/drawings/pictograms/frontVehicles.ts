@@ -1,15 +1,15 @@
 // Vehicles seen from the front or the rear, centred on the origin in a 100 by 100 box.
 import { COLORS, drawCircle, drawRectangle, fillPath, mirrorShape } from '../svg';
 
-/** The car without lamps; 100 wide and 78 high. */
+/** The car without lamps; 100 wide and 88 high. */
 export function drawCarRear(color: string, background: string): string {
-  const cabin = fillPath('M-43 -8L-33.5 -35Q-32 -39 -28 -39H28Q32 -39 33.5 -35L43 -8Z', color);
+  const cabin = fillPath('M-43 -11L-33.5 -40Q-32 -44 -28 -44H28Q32 -44 33.5 -40L43 -11Z', color);
   const window = fillPath(
-    'M-37 -9L-29.5 -31.5Q-28.8 -33.5 -27 -33.5H27Q28.8 -33.5 29.5 -31.5L37 -9Z',
+    'M-37 -12L-29.5 -36.5Q-28.8 -38.5 -27 -38.5H27Q28.8 -38.5 29.5 -36.5L37 -12Z',
     background,
   );
-  const body = drawRectangle(-50, -9, 100, 29, color, 5);
-  const wheel = fillPath('M25 22H41V31A8 8 0 0 1 25 31Z', color);
+  const body = drawRectangle(-50, -12, 100, 33, color, 5);
+  const wheel = fillPath('M24 23.5H42V35A9 9 0 0 1 24 35Z', color);
   return cabin + window + body + wheel + mirrorShape(wheel);
 }
 

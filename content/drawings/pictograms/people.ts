@@ -1,6 +1,5 @@
 // Each pictogram is centred on the origin and fits a 100 by 100 box.
 import { drawCircle, fillPath, rotateShape, strokePath, translateShape } from '../svg';
-import { fillRoundedPath } from './parts';
 
 /** Draws an egg-shaped head. A positive `tiltDegrees` turns the chin to the left. */
 function drawHead(x: number, y: number, scale: number, tiltDegrees: number, color: string): string {
@@ -12,53 +11,60 @@ function drawHead(x: number, y: number, scale: number, tiltDegrees: number, colo
 }
 
 /** Walks to the left; 56 wide and 100 high. */
-export function drawPedestrian(color: string, background: string): string {
-  const farArm = strokePath('M-8 -10L-21.5 3.5', color, 7.5, 'round');
-  const farLeg = strokePath('M2 8L23.5 45.4', color, 9.2, 'round');
-  const gaps = strokePath('M-8.5 -20V2M11 3L-4 18', background, 3.6);
-  const torso = fillRoundedPath('M-6 -24.5L2.5 -29.5L7 -27V1.5L-14 22.5L-20.5 18L-6 2Z', color, 1.5);
-  const nearArm = strokePath('M3 -27L20 -17.5V1', color, 7.5, 'round');
-  const nearLeg = strokePath('M0 3L-17.5 20.5L-23.4 45.4', color, 9.2, 'round');
-  return farArm + farLeg + gaps + torso + nearArm + nearLeg + drawHead(-1, -41, 1.02, 50, color);
+export function drawPedestrian(color: string, _background: string): string {
+  const farArm = fillPath('M-10 -13.5V-3L-19 6A3.7 3.7 0 0 1 -24.3 0.8Z', color);
+  const farLeg = fillPath('M7 7.5L27.4 43A4.6 4.6 0 0 1 19.4 47.6L0.3 14.2Z', color);
+  const nearArm =
+    'M1 -30.7Q2.8 -31.7 4.6 -30.7L22 -20.7Q24 -19.5 24 -17V1A3.8 3.8 0 0 1 16.4 1V-15.3L8.4 -20';
+  const nearLeg =
+    'V0.5Q8.4 2.5 7 3.9L-13 23.5L-18.8 46.5A4.6 4.6 0 0 1 -27.8 44.3L-21.8 20.3Q-21.4 18.5 -20 17L-7.5 2.5';
+  const chest = 'V-23.5Q-7.5 -25.8 -5.5 -27Z';
+  return farArm + farLeg + fillPath(nearArm + nearLeg + chest, color) + drawHead(-1, -41, 1.02, 50, color);
 }
 
-function drawYoungerChild(color: string, background: string): string {
-  const farArm = strokePath('M-30 4L-40.5 10.5L-46.5 0', color, 6.6, 'round');
-  const farLeg = strokePath('M-18 16L-9.5 30.5H-6', color, 7.4, 'round');
-  const gaps = strokePath('M-34 -1L-26 12M-9 13L-24 22.5', background, 4.6);
-  const torso = fillRoundedPath('M-29.5 -1L-24 -9.5L-21 -5L-13.5 8.5L-14.5 13L-23 14Z', color, 1.2);
-  const raisedArm = strokePath('M-25.5 -3L-12.5 -26.5', color, 6.6, 'round');
-  const nearLeg = strokePath('M-17 10.5L-28 17.5L-40.5 38.5', color, 8, 'round');
-  return farArm + farLeg + gaps + torso + raisedArm + nearLeg + drawHead(-33.5, -15.5, 0.88, 22, color);
+function drawYoungerChild(color: string): string {
+  const farArm = fillPath(
+    'M-33.5 2.5L-30.3 8L-39.5 13.4Q-42 14.8 -43.5 12.3L-49.5 2A3.3 3.3 0 0 1 -43.8 -1.3L-39.6 6Z',
+    color,
+  );
+  const farLeg = fillPath('M-13.5 16.5L-7.8 26.5H-3V34H-10.5Q-12.3 34 -13.3 32.4L-20 20.5Z', color);
+  const raisedArm = 'M-30 -2L-15.4 -28.2A3.3 3.3 0 0 1 -9.6 -25L-20.5 -5';
+  const nearLeg =
+    'L-13 8Q-11 12 -14.5 14L-25.5 20.5L-37 40.5A4 4 0 0 1 -44 36.5L-32 16.3Q-31.2 15 -30 14.3L-24.5 11';
+  const chest = 'L-30 1.5Q-31 -0.2 -30 -2Z';
+  return (
+    farArm + farLeg + fillPath(raisedArm + nearLeg + chest, color) + drawHead(-33.5, -15.5, 0.88, 22, color)
+  );
 }
 
-function drawOlderChild(color: string, background: string): string {
-  const farArm = strokePath('M8 -15L-0.5 0.5L-13.5 -7.5', color, 7.2, 'round');
-  const farLeg = strokePath('M24 5L33.5 22L45.5 15', color, 8.2, 'round');
-  const gaps = strokePath('M5 -20L16 -1M32 2.5L17 11.5', background, 5);
-  const torso = fillRoundedPath('M7.5 -19L13 -25.5L19 -19L28.5 -1.5L27 3.5L17.5 1Z', color, 1.4);
-  const nearArm = strokePath('M14 -23.3H22.5L28.5 -14', color, 7, 'round');
-  const nearLeg = strokePath('M24.5 0.5L3.5 13V38.3', color, 8.6, 'round');
-  return farArm + farLeg + gaps + torso + nearArm + nearLeg + drawHead(3.5, -33, 1, 25, color);
+function drawOlderChild(color: string): string {
+  const farArm = fillPath(
+    'M5 -15.5L9 -8.5L2.5 2.8Q0.8 5.4 -2 3.8L-15.3 -4A3.6 3.6 0 0 1 -11.7 -10.3L-1.7 -4.4Z',
+    color,
+  );
+  const farLeg = fillPath('M29 6.5L35 16.5L46 10L50 17L35 25.7Q32 27.4 30.3 24.5L22 10.5Z', color);
+  const nearArm = 'M7 -20.5L10.5 -25.5Q11.5 -27 13.5 -27H24L28.5 -19.5H19';
+  const nearLeg = 'L29 -2Q31 2.5 27 5L8 15.8V38.3A4.3 4.3 0 0 1 -0.6 38.3V13Q-0.6 10.5 1.5 9.3L17 0.3';
+  const chest = 'L7 -17Q6 -18.8 7 -20.5Z';
+  return farArm + farLeg + fillPath(nearArm + nearLeg + chest, color) + drawHead(3.5, -33, 1, 25, color);
 }
 
 /** Two children running to the left; 100 wide and 86 high. */
-export function drawChildren(color: string, background: string): string {
-  return drawYoungerChild(color, background) + drawOlderChild(color, background);
+export function drawChildren(color: string, _background: string): string {
+  return drawYoungerChild(color) + drawOlderChild(color);
 }
 
 /** Digs a heap on the right; 100 wide and 88 high. */
-export function drawRoadWorker(color: string, background: string): string {
-  const farLeg = strokePath('M-32 5L-30 17L-43 39.3', color, 9.4, 'round');
-  const gap = strokePath('M-40 1.5L-20 13', background, 4.6);
-  const torso = fillRoundedPath('M-22 -22L-17.5 -28.5L-10.5 -21L-24 2L-33 4.5L-35.5 0Z', color, 1.6);
-  const nearLeg = strokePath('M-31 0L-8.5 13V39.3', color, 9.4, 'round');
-  const rearArm = strokePath('M-20 -26H-35L-45.5 -8', color, 8.4, 'round');
-  const frontArm = strokePath('M-13 -19.5L-3.5 13', color, 8.4, 'round');
+export function drawRoadWorker(color: string): string {
+  const farLeg = fillPath('M-36.5 5L-26.5 11L-25.5 17L-39 41.6A4.7 4.7 0 0 1 -47.2 37L-35 16Z', color);
+  const rearArm = 'M-24.5 -22H-33L-42 -6A4.2 4.2 0 0 1 -49.4 -10L-39 -28.2Q-37.8 -30.3 -35.5 -30.3H-20';
+  const frontArm = 'Q-18 -30.3 -16.5 -28.8L-10.5 -22.8Q-9.3 -21.6 -8.8 -19.5L0.5 12Q1.5 17 -3.8 18';
+  const nearLeg = 'V39.3A4.7 4.7 0 0 1 -13.2 39.3V15.7L-34.5 3.5Q-38 1.3 -36 -2.2Z';
+  const gapUnderArm = 'M-15.5 -13L-22.5 -0.5L-9.5 7Z';
+  const torso = fillPath(rearArm + frontArm + nearLeg + gapUnderArm, color);
   const shovel = strokePath('M-45 -10L25 29', color, 3.4);
   const heap = fillPath('M-2.5 44C3 35 10 33 16 30S27 20 31.5 12.5L50 44Z', color);
-  const head = drawHead(-6, -33.5, 1.07, -25, color);
-  return farLeg + gap + torso + nearLeg + rearArm + frontArm + shovel + heap + head;
+  return farLeg + torso + shovel + heap + drawHead(-6, -33.5, 1.07, -25, color);
 }
 
 /** Faces right; 86 wide and 100 high. */
