@@ -18,7 +18,7 @@ function clipToRadius(symbol: string, radius: number): string {
 
 function drawRoundPlate(face: string): Drawing {
   const plate =
-    drawCircle(CENTER, CENTER, CENTER, COLORS.black) + drawCircle(CENTER, CENTER, 97.5, COLORS.white);
+    drawCircle(CENTER, CENTER, CENTER, COLORS.black) + drawCircle(CENTER, CENTER, 97.2, COLORS.white);
   return { width: SIZE, height: SIZE, body: plate + face };
 }
 

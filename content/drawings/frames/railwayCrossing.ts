@@ -4,8 +4,8 @@ import { drawBorderedSign } from './rectangle';
 const CROSS_WIDTH = 200;
 const CROSS_HEIGHT = 130;
 const CROSS =
-  'M0 -7.5L75 -51L85 -49L82 -40L13 0L82 40L85 49L75 51L0 7.5L-75 51L-85 49L-82 40L-13 0L-82 -40L-85 -49L-75 -51Z';
-const HALF_CROSS = 'M0 -7.5L82 40L85 49L75 51L0 7.5L-75 51L-85 49L-82 40Z';
+  'M0 -8L73.5 -50.5L83.5 -48L80.5 -38.5L14 0L80.5 38.5L83.5 48L73.5 50.5L0 8L-73.5 50.5L-83.5 48L-80.5 38.5L-14 0L-80.5 -38.5L-83.5 -48L-73.5 -50.5Z';
+const HALF_CROSS = 'M0 -8L80.5 38.5L83.5 48L73.5 50.5L0 8L-73.5 50.5L-83.5 48L-80.5 38.5Z';
 const POST_WIDTH = 120;
 const POST_HEIGHT = 238;
 const STRIPE_PITCH = 46;
@@ -13,9 +13,9 @@ const STRIPE_PITCH = 46;
 /** Surrounds the white `fieldPath` with a red border, a white edge and a dark outline. */
 function drawBoard(fieldPath: string): string {
   const border =
-    strokePath(fieldPath, COLORS.black, 23) +
-    strokePath(fieldPath, COLORS.white, 18) +
-    strokePath(fieldPath, COLORS.red, 13.5);
+    strokePath(fieldPath, COLORS.black, 26) +
+    strokePath(fieldPath, COLORS.white, 20.5) +
+    strokePath(fieldPath, COLORS.red, 15.5);
   return border + fillPath(fieldPath, COLORS.white);
 }
 
@@ -25,8 +25,8 @@ export function drawSingleTrackCross(): Drawing {
 }
 
 export function drawMultipleTrackCross(): Drawing {
-  const body = drawSingleTrackCross().body + translateShape(drawBoard(HALF_CROSS), CROSS_WIDTH / 2, 147);
-  return { width: CROSS_WIDTH, height: 212, body };
+  const body = drawSingleTrackCross().body + translateShape(drawBoard(HALF_CROSS), CROSS_WIDTH / 2, 141);
+  return { width: CROSS_WIDTH, height: 206, body };
 }
 
 /** A countdown plate for the `roadside` of the road. Its stripes slope down toward the carriageway. */

@@ -11,7 +11,7 @@ export function drawWarningTriangle(symbol: string, fieldColor: string = COLORS.
   const border =
     fillRoundedPath(CORNER_CENTERS, COLORS.black, 14) +
     fillRoundedPath(CORNER_CENTERS, COLORS.white, 11.6) +
-    fillRoundedPath(CORNER_CENTERS, COLORS.red, 9);
+    fillRoundedPath(CORNER_CENTERS, COLORS.red, 9.2);
   return {
     width: WIDTH,
     height: HEIGHT,

@@ -4,7 +4,7 @@ import { drawWheel, fillRoundedPath } from './parts';
 
 function drawCowHead(color: string): string {
   const horn = fillPath('M5 -13Q11 -16 10.5 -24Q15.5 -17 12 -11Z', color);
-  const ear = fillPath('M10 -14.5Q17 -16.5 19.5 -13Q16 -9 10 -9Z', color);
+  const ear = fillPath('M10 -14.5Q15 -16.5 17.5 -14Q15 -10 10 -9.5Z', color);
   const face = fillPath('M-12.5 -14.5H12.5L11.5 -1L8.5 9Q8 12.5 4 12.5H-4Q-8 12.5 -8.5 9L-11.5 -1Z', color);
   return face + horn + ear + mirrorShape(horn + ear);
 }
@@ -15,11 +15,11 @@ export function drawCow(color: string): string {
   const hindLeg = 'L48 12L49.8 40.5A3.2 3.2 0 0 1 43.4 41L40.5 20Q32 18 28 13';
   const udder = 'Q26 19 19 19Q13 19 11 15Q5 18 -1.5 18.5';
   const foreLeg = 'V40.7A3.3 3.3 0 0 1 -8.1 40.7L-9 20H-22Q-29 20 -31 13';
-  const chest = 'L-35 -4H-25Q-20.5 -4 -19.5 -9L-17.5 -20Q-16.5 -25 -10 -25Z';
+  const chest = 'L-36 -5H-26Q-21.5 -4.5 -20.5 -10L-18.5 -21Q-17.5 -25 -10 -25Z';
   const farForeLeg = fillPath('M-22.5 23H-15L-22.5 42A3.2 3.2 0 0 1 -28.5 39.5Z', color);
   const farHindLeg = fillPath('M28.5 18.5L34 22L22.5 42.3A3.2 3.2 0 0 1 16.8 39.2Z', color);
   const body = fillPath(back + hindLeg + udder + foreLeg + chest, color);
-  return body + farForeLeg + farHindLeg + translateShape(drawCowHead(color), -32.5, -19.5, 0.9);
+  return body + farForeLeg + farHindLeg + translateShape(drawCowHead(color), -33, -19, 0.95);
 }
 
 /** Leaps to the upper left; 70 wide and 100 high. */

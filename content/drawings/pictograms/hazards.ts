@@ -157,7 +157,7 @@ export function drawAirplane(): string {
   const tailplane = fillRoundedPath('M-26 3L-37 16H-43L-37 3Z', black, 0.5);
   const fuselage = fillPath('M-38 -3.5L-10 -5H52C62 -5 62 5 52 5H-10L-38 3.5Z', black);
   const oppositeSide = `<g transform="scale(1 -1)">${wing}${tailplane}</g>`;
-  return translateShape(rotateShape(fuselage + wing + tailplane + oppositeSide, 30), 106, 112, 1);
+  return translateShape(rotateShape(fuselage + wing + tailplane + oppositeSide, 30), 104, 114, 0.98);
 }
 
 export function drawTunnel(): string {

@@ -4,7 +4,7 @@ import { drawArrow, drawCurvedArrow, HEADINGS } from '../pictograms/arrows';
 import { drawBicycle } from '../pictograms/cycles';
 import { drawDangerousGoodsTruck } from '../pictograms/frontVehicles';
 import { drawPedestrian } from '../pictograms/people';
-import { drawRoundaboutArrows } from '../pictograms/symbols';
+import { drawRoundaboutArrows } from '../pictograms/regulatorySymbols';
 import {
   COLORS,
   drawCircle,

@@ -27,9 +27,9 @@ function drawMainRoadSign(overlay = ''): Drawing {
   const plate =
     drawDiamond(147, 10, black) +
     drawDiamond(142, 7.5, white) +
-    drawDiamond(136, 5, black) +
-    drawDiamond(131, 3, white);
-  const field = drawDiamond(90, 7, black) + drawDiamond(86, 5, yellow);
+    drawDiamond(136.5, 5, black) +
+    drawDiamond(130.5, 3, white);
+  const field = drawDiamond(88, 7, black) + drawDiamond(83, 4.5, yellow);
   return { width: SIZE, height: SIZE, body: plate + field + overlay };
 }
 
@@ -40,7 +40,7 @@ function drawOctagon(apothem: number, color: string): string {
 }
 
 function drawStopSign(): Drawing {
-  const plate = drawOctagon(100, black) + drawOctagon(97.5, white) + drawOctagon(93, red);
+  const plate = drawOctagon(100, black) + drawOctagon(97.2, white) + drawOctagon(93, red);
   return { width: SIZE, height: SIZE, body: plate + drawText('STOP', CENTER, 128, 77, white, 0.82) };
 }
 

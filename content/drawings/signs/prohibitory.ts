@@ -23,7 +23,7 @@ import {
   drawTrailer,
   drawTruckSide,
 } from '../pictograms/sideVehicles';
-import { drawExplosion, drawHorn } from '../pictograms/symbols';
+import { drawExplosion, drawHorn } from '../pictograms/regulatorySymbols';
 import {
   COLORS,
   drawCircle,

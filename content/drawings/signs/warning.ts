@@ -27,7 +27,7 @@ import {
 } from '../pictograms/hazards';
 import { drawChildren, drawRoadWorker } from '../pictograms/people';
 import { drawLocomotive, drawTramSide } from '../pictograms/sideVehicles';
-import { drawRoundaboutArrows } from '../pictograms/symbols';
+import { drawRoundaboutArrows } from '../pictograms/regulatorySymbols';
 import { COLORS, type Drawing, mirrorShape, rotateShape, strokePath, translateShape } from '../svg';
 
 const { black, white, yellow } = COLORS;
