@@ -10,7 +10,7 @@ const FIELD = 'M100 23L179 159.6H21Z';
 export function drawWarningTriangle(symbol: string, fieldColor: string = COLORS.white): Drawing {
   const border =
     fillRoundedPath(CORNER_CENTERS, COLORS.black, 14) +
-    fillRoundedPath(CORNER_CENTERS, COLORS.white, 11.6) +
+    fillRoundedPath(CORNER_CENTERS, COLORS.white, 11.8) +
     fillRoundedPath(CORNER_CENTERS, COLORS.red, 9.2);
   return {
     width: WIDTH,
