@@ -16,7 +16,14 @@ export const COLORS = {
   asphalt: '#55595E',
 } as const;
 
-export function drawRectangle(x: number, y: number, width: number, height: number, fill: string, radius = 0): string {
+export function drawRectangle(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  fill: string,
+  radius = 0,
+): string {
   return `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${fill}"/>`;
 }
 
@@ -28,13 +35,25 @@ export function fillPath(pathData: string, fill: string): string {
   return `<path d="${pathData}" fill="${fill}" fill-rule="evenodd"/>`;
 }
 
-export function strokePath(pathData: string, color: string, width: number, cap: 'butt' | 'round' = 'butt'): string {
+export function strokePath(
+  pathData: string,
+  color: string,
+  width: number,
+  cap: 'butt' | 'round' = 'butt',
+): string {
   const join = cap === 'round' ? 'round' : 'miter';
   return `<path d="${pathData}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="${cap}" stroke-linejoin="${join}"/>`;
 }
 
 /** Draws `text` centred on `centerX` in the bundled Inter. `scaleX` below 1 condenses it. */
-export function drawText(text: string, centerX: number, baselineY: number, size: number, fill: string, scaleX = 1): string {
+export function drawText(
+  text: string,
+  centerX: number,
+  baselineY: number,
+  size: number,
+  fill: string,
+  scaleX = 1,
+): string {
   return `<text transform="translate(${centerX} ${baselineY}) scale(${scaleX} 1)" font-family="Inter" font-weight="700" font-size="${size}" text-anchor="middle" fill="${fill}">${text}</text>`;
 }
 
@@ -56,4 +75,20 @@ export function mirrorShape(body: string, axisX = 0): string {
 export function clipShape(body: string, pathData: string): string {
   const id = `clip-${pathData.replace(/[^\w.-]+/g, '_')}`;
   return `<clipPath id="${id}"><path d="${pathData}"/></clipPath><g clip-path="url(#${id})">${body}</g>`;
+}
+
+/** Strokes `pathData` with dashes of `dashLength` separated by `gapLength`, starting with a dash. */
+export function strokeDashedPath(
+  pathData: string,
+  color: string,
+  width: number,
+  dashLength: number,
+  gapLength: number,
+): string {
+  return `<g stroke-dasharray="${dashLength} ${gapLength}">${strokePath(pathData, color, width)}</g>`;
+}
+
+/** Concatenates `drawItem(index)` for each index below `count`. */
+export function repeatShape(count: number, drawItem: (index: number) => string): string {
+  return Array.from({ length: count }, (_, index) => drawItem(index)).join('');
 }

@@ -1,10 +1,12 @@
 import { clipShape, COLORS, type Drawing, drawRectangle, strokePath } from '../svg';
 
-const OUTLINE_WIDTH = 2.5;
-const CORNER_RADIUS = 18;
-const FIELD_INSET = 10;
+const OUTLINE_WIDTH = 3.8;
+const NARROW_SIGN_OUTLINE_WIDTH = 2.5;
+const NARROW_SIGN_MAX_HEIGHT = 160;
+const CORNER_RADIUS = 19;
+const FIELD_INSET = 10.5;
 const PLATE_BORDER_WIDTH = 4;
-const END_STRIPE_WIDTH = 28;
+const END_STRIPE_WIDTH = 30;
 
 /** Returns the path data of a rectangle with rounded corners. */
 export function buildRoundedRectanglePath(
@@ -43,10 +45,11 @@ export function drawRectangleSign(
   fieldColor: string,
   content: string,
 ): Drawing {
+  const outlineWidth = height > NARROW_SIGN_MAX_HEIGHT ? OUTLINE_WIDTH : NARROW_SIGN_OUTLINE_WIDTH;
   // The clip extends into the white edge, so that white content joins the edge without an antialiasing seam.
   const body =
     fillInset(width, height, 0, COLORS.black) +
-    fillInset(width, height, OUTLINE_WIDTH, COLORS.white) +
+    fillInset(width, height, outlineWidth, COLORS.white) +
     fillInset(width, height, FIELD_INSET, fieldColor) +
     clipShape(content, buildInsetPath(width, height, FIELD_INSET - 0.75));
   return { width, height, body };
