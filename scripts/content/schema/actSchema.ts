@@ -14,7 +14,17 @@ const actSectionSchema = z.strictObject({
 
 export const actSchema = z.strictObject({
   id: slug,
-  type: z.enum(['order', 'plenum', 'ruling', 'convention', 'standard', 'inspection', 'roads', 'decree', 'law']),
+  type: z.enum([
+    'order',
+    'plenum',
+    'ruling',
+    'convention',
+    'standard',
+    'inspection',
+    'roads',
+    'decree',
+    'law',
+  ]),
   sourceId: slug,
   title: shortTitle,
   citationName: text.max(32),

@@ -8,7 +8,11 @@ const isOptional = z.boolean().optional();
 const penaltySchema = z.discriminatedUnion('kind', [
   z.strictObject({ kind: z.literal('warning') }),
   z.strictObject({ kind: z.literal('fine'), minRubles: positiveInteger, maxRubles: positiveInteger }),
-  z.strictObject({ kind: z.literal('fineMultiple'), multiplier: positiveInteger, minRubles: optionalInteger }),
+  z.strictObject({
+    kind: z.literal('fineMultiple'),
+    multiplier: positiveInteger,
+    minRubles: optionalInteger,
+  }),
   z.strictObject({
     kind: z.literal('criminalFine'),
     minRubles: optionalInteger,
@@ -31,7 +35,11 @@ const penaltySchema = z.discriminatedUnion('kind', [
     maxMonths: positiveInteger,
     isOptional,
   }),
-  z.strictObject({ kind: z.enum(['arrest', 'suspension']), minDays: optionalInteger, maxDays: positiveInteger }),
+  z.strictObject({
+    kind: z.enum(['arrest', 'suspension']),
+    minDays: optionalInteger,
+    maxDays: positiveInteger,
+  }),
   z.strictObject({ kind: z.literal('compulsoryWork'), minHours: optionalInteger, maxHours: positiveInteger }),
   z.strictObject({ kind: z.literal('confiscation'), item: text, isOptional }),
   z.strictObject({ kind: z.literal('expulsion'), isOptional }),

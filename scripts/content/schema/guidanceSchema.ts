@@ -1,6 +1,15 @@
 import { z } from 'zod';
 
-import { contentId, optionalIds, positiveInteger, requiredIds, searchTerms, shortTitle, slug, text } from './fields';
+import {
+  contentId,
+  optionalIds,
+  positiveInteger,
+  requiredIds,
+  searchTerms,
+  shortTitle,
+  slug,
+  text,
+} from './fields';
 
 const citedText = z.strictObject({ text, refs: requiredIds });
 const step = citedText.extend({ title: shortTitle });

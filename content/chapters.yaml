@@ -1,0 +1,19 @@
+- { code: admin, number: 1, title: Задачи и принципы }
+- { code: admin, number: 2, title: Правонарушение и ответственность }
+- { code: admin, number: 3, title: Виды наказаний }
+- { code: admin, number: 4, title: Назначение наказания }
+- { code: admin, number: 8, title: Охрана окружающей среды }
+- { code: admin, number: 11, title: Правонарушения на транспорте }
+- { code: admin, number: 12, title: Дорожное движение }
+- { code: admin, number: 19, title: Порядок управления }
+- { code: admin, number: 20, title: Общественный порядок и безопасность }
+- { code: admin, number: 23, title: Кто рассматривает дела }
+- { code: admin, number: 24, title: Общие правила производства }
+- { code: admin, number: 25, title: Участники производства }
+- { code: admin, number: 27, title: Меры обеспечения }
+- { code: admin, number: 28, title: Возбуждение дела }
+- { code: admin, number: 29, title: Рассмотрение дела }
+- { code: admin, number: 30, title: Обжалование и пересмотр }
+- { code: admin, number: 31, title: Исполнение постановлений }
+- { code: admin, number: 32, title: Исполнение отдельных наказаний }
+- { code: criminal, number: 27, title: Преступления против безопасности движения }

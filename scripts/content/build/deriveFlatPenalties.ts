@@ -1,0 +1,46 @@
+import type { Penalty, Sanction, Subject } from '../../../src/types/penalties';
+import type { Part } from '../../../src/types/provisions';
+
+type FlatPenalties = Pick<
+  Part,
+  Extract<keyof Part, `fine${string}` | `deprivationMonths${string}` | 'arrestDaysMax'>
+>;
+
+// An owner may be a person or a company, and pays the same fine.
+const CITIZEN_SUBJECTS: Subject[] = ['unspecified', 'citizen', 'driver', 'owner'];
+const LEGAL_SUBJECTS: Subject[] = ['legalEntity', 'owner'];
+
+export function listPenalties(sanctions: Sanction[]): Penalty[] {
+  return sanctions.flatMap(({ alternatives }) => alternatives.flatMap(({ penalties }) => penalties));
+}
+
+function findMin(values: number[]): number | undefined {
+  return values.length > 0 ? Math.min(...values) : undefined;
+}
+
+function findMax(values: number[]): number | undefined {
+  return values.length > 0 ? Math.max(...values) : undefined;
+}
+
+/** The spec's flat fields: the bounds over all alternatives, including the conditional ones. */
+export function deriveFlatPenalties(sanctions: Sanction[]): FlatPenalties {
+  const listFineBounds = (subjects: Subject[]) =>
+    listPenalties(sanctions.filter(({ subject }) => subjects.includes(subject))).flatMap((penalty) =>
+      penalty.kind === 'fine' ? [penalty.minRubles, penalty.maxRubles] : [],
+    );
+  const penalties = listPenalties(sanctions);
+  const deprivations = penalties.flatMap((penalty) => (penalty.kind === 'deprivation' ? [penalty] : []));
+  return {
+    fineCitizenMin: findMin(listFineBounds(CITIZEN_SUBJECTS)),
+    fineCitizenMax: findMax(listFineBounds(CITIZEN_SUBJECTS)),
+    fineOfficialMin: findMin(listFineBounds(['official'])),
+    fineOfficialMax: findMax(listFineBounds(['official'])),
+    fineLegalMin: findMin(listFineBounds(LEGAL_SUBJECTS)),
+    fineLegalMax: findMax(listFineBounds(LEGAL_SUBJECTS)),
+    deprivationMonthsMin: findMin(deprivations.flatMap(({ minMonths }) => minMonths ?? [])),
+    deprivationMonthsMax: findMax(deprivations.map(({ maxMonths }) => maxMonths)),
+    arrestDaysMax: findMax(
+      penalties.flatMap((penalty) => (penalty.kind === 'arrest' ? [penalty.maxDays] : [])),
+    ),
+  };
+}
