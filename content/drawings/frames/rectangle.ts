@@ -1,10 +1,10 @@
 import { clipShape, COLORS, type Drawing, drawRectangle, strokePath } from '../svg';
 
-const OUTLINE_WIDTH = 3.8;
-const NARROW_SIGN_OUTLINE_WIDTH = 2.5;
-const NARROW_SIGN_MAX_HEIGHT = 160;
 const CORNER_RADIUS = 19;
-const FIELD_INSET = 10.5;
+const FIELD_INSET = 11;
+const STANDARD_EDGE = { outlineWidth: 4, fieldInset: FIELD_INSET };
+const NARROW_EDGE = { outlineWidth: 2.4, fieldInset: 7 };
+const NARROW_SIGN_MAX_HEIGHT = 160;
 const PLATE_BORDER_WIDTH = 4;
 const END_STRIPE_WIDTH = 30;
 
@@ -45,13 +45,13 @@ export function drawRectangleSign(
   fieldColor: string,
   content: string,
 ): Drawing {
-  const outlineWidth = height > NARROW_SIGN_MAX_HEIGHT ? OUTLINE_WIDTH : NARROW_SIGN_OUTLINE_WIDTH;
+  const { outlineWidth, fieldInset } = height > NARROW_SIGN_MAX_HEIGHT ? STANDARD_EDGE : NARROW_EDGE;
   // The clip extends into the white edge, so that white content joins the edge without an antialiasing seam.
   const body =
     fillInset(width, height, 0, COLORS.black) +
     fillInset(width, height, outlineWidth, COLORS.white) +
-    fillInset(width, height, FIELD_INSET, fieldColor) +
-    clipShape(content, buildInsetPath(width, height, FIELD_INSET - 0.75));
+    fillInset(width, height, fieldInset, fieldColor) +
+    clipShape(content, buildInsetPath(width, height, fieldInset - 0.75));
   return { width, height, body };
 }
 

@@ -143,7 +143,7 @@ export const DIRECTION_SIGNS: Record<string, Drawing> = {
   ),
   'sign:6.14.1': drawRectangleSign(300, 156, blue, drawLabel('А108', 150, 78, { color: white, height: 68 })),
   'sign:6.14.2': drawRouteDirection(),
-  'sign:6.15.1': drawRectangleSign(300, 106, blue, drawArrow([53, 97], [53, 24], TRUCK_ARROW) + TRUCK),
+  'sign:6.15.1': drawRectangleSign(300, 106, blue, drawArrow([53, 106], [53, 24], TRUCK_ARROW) + TRUCK),
   'sign:6.15.2': drawRectangleSign(300, 106, blue, mirrorShape(TRUCK_GOING_LEFT, 150)),
   'sign:6.15.3': drawRectangleSign(300, 106, blue, TRUCK_GOING_LEFT),
 };

@@ -14,11 +14,11 @@ function drawMultilaneSign(parts: string[]): Drawing {
 
 function drawThreeLaneDirections(): Drawing {
   return drawMultilaneSign([
-    drawArrow([74, 141], [74, 18], NARROW_ARROW),
+    drawArrow([74, 144], [74, 18], NARROW_ARROW),
     drawCurvedArrow('M74 102Q74 80 52 80', [52, 80], HEADINGS.left, NARROW_ARROW),
-    drawArrow([150, 141], [150, 18], NARROW_ARROW),
-    drawCurvedArrow('M226 141V70Q226 48 248 48', [248, 48], HEADINGS.right, NARROW_ARROW),
-    strokeDashedPath('M111 141V66M191 141V66', white, 5, 14, 6),
+    drawArrow([150, 144], [150, 18], NARROW_ARROW),
+    drawCurvedArrow('M226 144V70Q226 48 248 48', [248, 48], HEADINGS.right, NARROW_ARROW),
+    strokeDashedPath('M111 144V66M191 144V66', white, 5, 14, 6),
   ]);
 }
 
@@ -48,11 +48,11 @@ function drawRightLaneEnd(): string {
 
 function drawTwoWayLanes(): Drawing {
   return drawMultilaneSign([
-    drawArrow([55, 9], [55, 132], NARROW_ARROW),
-    strokeDashedPath('M103 9V141', white, 5, 14, 5.6),
-    drawArrow([150, 9], [150, 132], NARROW_ARROW),
-    strokePath('M197 9V141', white, 5),
-    drawArrow([245, 141], [245, 18], NARROW_ARROW),
+    drawArrow([55, 0], [55, 132], NARROW_ARROW),
+    strokeDashedPath('M103 6V144', white, 5, 14.6, 6),
+    drawArrow([150, 0], [150, 132], NARROW_ARROW),
+    strokePath('M197 0V144', white, 5),
+    drawArrow([245, 144], [245, 18], NARROW_ARROW),
   ]);
 }
 
@@ -60,7 +60,7 @@ function drawLaneSpeedLimits(): Drawing {
   return drawMultilaneSign(
     [100, 80, 50].map((speed, index) => {
       const x = 64 + 86 * index;
-      return drawArrow([x, 141], [x, 17], NARROW_ARROW) + drawInsetSpeedLimit(speed, x, 84, 26);
+      return drawArrow([x, 144], [x, 17], NARROW_ARROW) + drawInsetSpeedLimit(speed, x, 84, 26);
     }),
   );
 }
