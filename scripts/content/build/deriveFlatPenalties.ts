@@ -6,9 +6,7 @@ type FlatPenalties = Pick<
   Extract<keyof Part, `fine${string}` | `deprivationMonths${string}` | 'arrestDaysMax'>
 >;
 
-// An owner may be a person or a company, and pays the same fine.
 const CITIZEN_SUBJECTS: Subject[] = ['unspecified', 'citizen', 'driver', 'owner'];
-const LEGAL_SUBJECTS: Subject[] = ['legalEntity', 'owner'];
 
 export function listPenalties(sanctions: Sanction[]): Penalty[] {
   return sanctions.flatMap(({ alternatives }) => alternatives.flatMap(({ penalties }) => penalties));
@@ -35,8 +33,8 @@ export function deriveFlatPenalties(sanctions: Sanction[]): FlatPenalties {
     fineCitizenMax: findMax(listFineBounds(CITIZEN_SUBJECTS)),
     fineOfficialMin: findMin(listFineBounds(['official'])),
     fineOfficialMax: findMax(listFineBounds(['official'])),
-    fineLegalMin: findMin(listFineBounds(LEGAL_SUBJECTS)),
-    fineLegalMax: findMax(listFineBounds(LEGAL_SUBJECTS)),
+    fineLegalMin: findMin(listFineBounds(['legalEntity'])),
+    fineLegalMax: findMax(listFineBounds(['legalEntity'])),
     deprivationMonthsMin: findMin(deprivations.flatMap(({ minMonths }) => minMonths ?? [])),
     deprivationMonthsMax: findMax(deprivations.map(({ maxMonths }) => maxMonths)),
     arrestDaysMax: findMax(

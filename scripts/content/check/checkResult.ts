@@ -1,0 +1,7 @@
+import type { ContentError } from '../contentError';
+
+export interface CheckResult {
+  /** What was compared, with counts. */
+  summary: string;
+  errors: ContentError[];
+}
