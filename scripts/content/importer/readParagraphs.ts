@@ -35,7 +35,7 @@ function normalizeLine(line: string): string {
     .replace(/^\| /, ' | ');
 }
 
-/** Rejoins what the publisher broke over two lines: an open bracket, a lone list marker, lone punctuation. */
+/** Rejoins what the publisher broke over two lines: a bracket, a citation, a lone list marker, lone punctuation. */
 function joinBrokenLines(lines: string[]): string[] {
   const joinedLines: string[] = [];
   for (const line of lines) {
@@ -53,7 +53,8 @@ function joinBrokenLines(lines: string[]): string[] {
 
 function isIncomplete(line: string): boolean {
   const hasOpenBracket = line.lastIndexOf('(') > line.lastIndexOf(')') && /(?:\d|-ФЗ;)$/.test(line);
-  return hasOpenBracket || EMPTY_PARAGRAPH.test(line) || /^\d[\d.]*\.$/.test(line);
+  const endsInsideCitation = / (?:пункт|част|стать)[а-я]+ [\d.]*\d$/.test(line);
+  return hasOpenBracket || endsInsideCitation || EMPTY_PARAGRAPH.test(line) || /^\d[\d.]*\.$/.test(line);
 }
 
 export function findLatestDate(dates: (string | null)[]): string | null {

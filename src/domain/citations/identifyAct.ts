@@ -68,8 +68,8 @@ const NAMED_ACT_ENTRIES: [string, ActScope][] = [
   createItemActEntry('decree', 1882, 2022, DECREE),
   createItemActEntry('decree', 680, 2026, DECREE),
   createItemActEntry('decree', 1434, 2020, DECREE),
-  ['ГОСТ(?: Р)? 52289(?!-(?!2019))', createItemScope('act:gost-52289')],
-  ['ГОСТ(?: Р)? 50597(?!-(?!2017))', createItemScope('act:gost-50597')],
+  ['["«]?ГОСТ(?: Р)? 52289(?!-(?!2019))', createItemScope('act:gost-52289')],
+  ['["«]?ГОСТ(?: Р)? 50597(?!-(?!2017))', createItemScope('act:gost-50597')],
   [
     '(?:Венской )?конвенции о дорожном движении|Венской конвенции(?! о)',
     createArticleScope('vienna-convention'),
@@ -84,9 +84,11 @@ const SHORT_RULES_NAME = new RegExp(`^ (?:настоящих |этих )?Пра�
 const SHORT_FAULT_LIST_NAME = new RegExp(`^ Перечня${NO_OTHER_NAME}`);
 const CURRENT_ACT =
   /^ настоящ(?:его|ей) (?:кодекса|федерального закона|порядка|постановления|конвенции|стандарта|документа|перечня|раздела|статьи)/i;
+const SHORT_ORDER_NAME = new RegExp(`^ Порядка${NO_OTHER_NAME}`);
+const PREVIOUS_CODE = /^ (?:этого|данного|названного|указанного) кодекса/i;
 const AMBIGUOUS_ARTICLE = /^ (?:этой|данной) статьи/;
 const OTHER_ACT =
-  /^ (?:[А-ЯЁA-Z]|["«]|(?:к |в )?(?:настоящ|указанн|названн|данн|упомянут|эт(?:ого|ой|их)|т(?:ого|ой|ех) же|е[её] |его |закон|кодекс|федеральн|постановлени|приказ|указа |приложени|прил\.|примечани|техническ|техрегламент|регламент|правил|перечн|положени|порядка|конвенци|соглашени|стандарт|инструкци|стать|устава|обзора|договора))/;
+  /^ (?:[А-ЯЁA-Z]|["«]|(?:к |в )?(?:настоящ|указанн|названн|данн|упомянут|эт(?:ого|ой|их)|т(?:ого|ой|ех) же|е[её] |его |закон|кодекс|федеральн|постановлени|приказ|указа |приложени|прил\.|примечани|техническ|техрегламент|регламент|правил|перечн|положени|порядка|конвенци|соглашени|стандарт|инструкци|стать|ст\.|ч\.|части |устава|обзора|договора))/;
 
 function getContextScope(contextId: string): ActScope {
   const [kind = '', name = ''] = contextId.split(':');
@@ -102,20 +104,24 @@ function getContextScope(contextId: string): ActScope {
 
 /**
  * Returns the scope of the act named at the start of `followingText`, or that of `contextId` when it names none.
- * `followsOtherArticle` says that the sentence already cited an article, which «этой статьи» may then mean.
+ * `previousScope` is that of the last article cited in the paragraph, which «данного кодекса» refers to and which
+ * makes «этой статьи» ambiguous.
  */
-export function identifyAct(
-  followingText: string,
-  contextId: string,
-  followsOtherArticle: boolean,
-): ActScope {
+export function identifyAct(followingText: string, contextId: string, previousScope?: ActScope): ActScope {
   const namedAct = NAMED_ACTS.find(({ pattern }) => pattern.test(followingText));
   if (namedAct) return namedAct.scope;
   const contextScope = getContextScope(contextId);
-  if (SHORT_RULES_NAME.test(followingText))
-    return contextId.startsWith('act:decree-') ? contextScope : TRAFFIC_RULES;
-  if (SHORT_FAULT_LIST_NAME.test(followingText)) return FAULT_LIST;
   if (CURRENT_ACT.test(followingText)) return contextScope;
-  if (AMBIGUOUS_ARTICLE.test(followingText)) return followsOtherArticle ? UNKNOWN_ACT : contextScope;
+  if (SHORT_RULES_NAME.test(followingText)) {
+    return contextId.startsWith('act:decree-') ? contextScope : TRAFFIC_RULES;
+  }
+  if (SHORT_FAULT_LIST_NAME.test(followingText)) return FAULT_LIST;
+  if (SHORT_ORDER_NAME.test(followingText) && contextId.startsWith('act:order-')) return contextScope;
+  if (PREVIOUS_CODE.test(followingText)) {
+    return previousScope === ADMINISTRATIVE_CODE || previousScope === CRIMINAL_CODE
+      ? previousScope
+      : UNKNOWN_ACT;
+  }
+  if (AMBIGUOUS_ARTICLE.test(followingText)) return previousScope ? UNKNOWN_ACT : contextScope;
   return OTHER_ACT.test(followingText) ? UNKNOWN_ACT : contextScope;
 }

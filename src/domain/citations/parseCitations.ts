@@ -101,7 +101,7 @@ function citeProvisions({ segments }: Chain, scope: ActScope): Citation[] {
 export function parseCitations(text: string, contextId: string): Citation[] {
   const plainText = text.replace(/[\u00a0\u202f]/g, ' ');
   const citations: Citation[] = [];
-  let lastArticleOffset = -1;
+  let previousArticle: { offset: number; scope: ActScope } | undefined;
   for (const chain of scanChains(plainText)) {
     const [first] = chain.segments;
     if (first && (first.unit === 'sign' || first.unit === 'marking' || first.unit === 'line')) {
@@ -112,9 +112,15 @@ export function parseCitations(text: string, contextId: string): Citation[] {
       .slice(chain.end)
       .replace(LEADING_REMARK, '')
       .slice(0, ACT_NAME_MAX_LENGTH);
-    if (chain.segments.some(({ unit }) => unit === 'article')) lastArticleOffset = chain.start;
-    const followsOtherArticle = lastArticleOffset > plainText.lastIndexOf('\n', chain.start);
-    citations.push(...citeProvisions(chain, identifyAct(followingText, contextId, followsOtherArticle)));
+    const isInSameParagraph = (previousArticle?.offset ?? -1) > plainText.lastIndexOf('\n', chain.start);
+    const scope = identifyAct(
+      followingText,
+      contextId,
+      isInSameParagraph ? previousArticle?.scope : undefined,
+    );
+    if (chain.segments.some(({ unit }) => unit === 'article'))
+      previousArticle = { offset: chain.start, scope };
+    citations.push(...citeProvisions(chain, scope));
   }
   return citations
     .filter(({ candidateIds }) => candidateIds.length > 0)
