@@ -1,8 +1,10 @@
 import { MARKINGS } from './markings';
 import { INFORMATION_SIGNS } from './signs/information';
 import { MANDATORY_SIGNS } from './signs/mandatory';
+import { PLATES } from './signs/plates';
 import { PRIORITY_SIGNS } from './signs/priority';
 import { PROHIBITORY_SIGNS } from './signs/prohibitory';
+import { SERVICE_SIGNS } from './signs/service';
 import { SPECIAL_SIGNS } from './signs/special';
 import { WARNING_SIGNS } from './signs/warning';
 import type { Drawing } from './svg';
@@ -15,6 +17,8 @@ export const SIGN_DRAWINGS: Record<string, Drawing> = {
   ...MANDATORY_SIGNS,
   ...SPECIAL_SIGNS,
   ...INFORMATION_SIGNS,
+  ...SERVICE_SIGNS,
+  ...PLATES,
   ...MARKINGS,
 };
 
