@@ -1,0 +1,45 @@
+export interface SpeedQuery {
+  excessKmh: number;
+  isRepeated: boolean;
+}
+
+const EXCESS_PATTERN = /превы[сш]|перебор|сверх|быстрее|(плюс|\+) ?\d/;
+const SPEED_PATTERN = /скорост|км|ехал|едет|езда|гнал|летел|несся|разогнал|ограничени|разрешен|радар/;
+/** «110 при 60», «110 вместо 60», «110 в зоне 60». */
+const COMPARISON_PATTERN =
+  /\d.* (при|вместо|где|зоне|знак[а-я]*|ограничени[а-я]+) .*\d|^(при|знак|огранич).*\d \D+\d/;
+const RANGE_PATTERN = /\d ?(-|–|до|но не более( чем)?( на)?) ?\d|на \d+ \d/;
+const LOWER_BOUND_PATTERN = /более|больше|свыше|выше \d|от \d/;
+const OTHER_QUANTITY_PATTERN =
+  /габарит|масс[аыеу]|вес[а ]|нагрузк|перегруз|высот|ширин|длин|шум|процент|%|тонн|\d ?(см|т|кг|мин|час|дн|руб)/;
+const REPEAT_PATTERN = /повтор|второй раз|снова|опять|дважды/;
+
+function getExcessKmh(text: string, [first, second]: number[]): number | undefined {
+  if (first === undefined) return undefined;
+  const namesExcess = EXCESS_PATTERN.test(text);
+
+  if (second === undefined) {
+    if (!namesExcess && !/скорост[а-я]* (больше |выше )?на \d/.test(text)) return undefined;
+    return LOWER_BOUND_PATTERN.test(text.replace(/не (более|больше)/, '')) ? first + 1 : first;
+  }
+  if (RANGE_PATTERN.test(text) && (namesExcess || /скорост/.test(text))) return Math.max(first, second);
+  if (namesExcess && new RegExp(`(превы[а-я]+|скорост[а-я]+) на ${first}`).test(text)) return first;
+
+  const isBareComparison = /^\d+ (при|вместо|на) \d+$/.test(text.trim());
+  const isAboutSpeed = namesExcess || SPEED_PATTERN.test(text) || / зоне /.test(text);
+  return isBareComparison || (isAboutSpeed && (COMPARISON_PATTERN.test(text) || /\d на \d/.test(text)))
+    ? Math.abs(first - second)
+    : undefined;
+}
+
+/** Reads the excess over the speed limit from «превышение на 47» or «ехал 110 при 60». */
+export function parseSpeedQuery(text: string): SpeedQuery | undefined {
+  if (OTHER_QUANTITY_PATTERN.test(text)) return undefined;
+
+  // A dotted number is a citation, and «2 раз» is not a speed.
+  const speeds = (text.replace(/\d ?раз/, '').match(/\d+(?:[.,]\d+)*/g) ?? []).filter((number) =>
+    /^\d{1,3}$/.test(number),
+  );
+  const excessKmh = getExcessKmh(text, speeds.map(Number));
+  return excessKmh ? { excessKmh, isRepeated: REPEAT_PATTERN.test(text) || /2 ?раз/.test(text) } : undefined;
+}

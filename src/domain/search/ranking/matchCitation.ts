@@ -1,0 +1,84 @@
+import type { SearchIndex } from '../buildSearchIndex';
+import type { DocumentKind, SearchDocument } from '../indexing/listDocuments';
+import { normalizeNumber, type CitationQuery, type CitationScope } from '../query/parseCitationQuery';
+
+/** Each tier outranks any text score, which only orders the documents within a tier. */
+const TIERS = { exact: 600, runTogether: 500, sameArticle: 400, segmentPrefix: 300, digitPrefix: 200 };
+const KIND_STEP = 0.05;
+
+const ADMIN_KINDS: DocumentKind[] = ['trafficOffence', 'otherOffence', 'procedure', 'note'];
+const ARTICLE_KINDS: DocumentKind[] = [...ADMIN_KINDS, 'crime'];
+
+/** Documents with the same number rank in the order of these lists. */
+const KINDS_BY_PRIORITY: DocumentKind[][] = [
+  ARTICLE_KINDS,
+  ['clause'],
+  ['sign'],
+  ['marking'],
+  ['admission', 'fault'],
+];
+
+const SCOPE_KINDS: Record<CitationScope, DocumentKind[]> = {
+  article: ARTICLE_KINDS,
+  admin: ADMIN_KINDS,
+  criminal: ['crime', 'note'],
+  item: ['clause', 'admission', 'fault'],
+  clause: ['clause'],
+  admission: ['admission'],
+  fault: ['fault'],
+  sign: ['sign'],
+  marking: ['marking'],
+};
+
+function getNumberTier(document: SearchDocument, citation: CitationQuery): number | undefined {
+  // Nearly all documents fail this test, which is cheaper than normalizing their numbers.
+  if (document.number?.charAt(0) !== citation.number.charAt(0)) return undefined;
+
+  const number = /[^\d.]/.test(document.number) ? normalizeNumber(document.number) : document.number;
+  const label = document.label?.replace('-', '.');
+  const isRequestedUnit = citation.isNote === (document.kind === 'note');
+  if (number === citation.number) {
+    if (!isRequestedUnit) return TIERS.sameArticle;
+    return citation.partLabel === undefined || citation.partLabel === label ? TIERS.exact : TIERS.sameArticle;
+  }
+  if (citation.partLabel !== undefined) {
+    // «264 прим. 1» is how 264.1 is read aloud.
+    return number === `${citation.number}.${citation.partLabel}` ? TIERS.segmentPrefix : undefined;
+  }
+  if (!isRequestedUnit) return undefined;
+
+  const fullNumber = label ? `${number}.${label}` : number;
+  if (fullNumber === citation.number) return TIERS.runTogether;
+  if (fullNumber.startsWith(`${citation.number}.`)) return TIERS.segmentPrefix;
+  if (!citation.isComplete && fullNumber.startsWith(citation.number)) return TIERS.digitPrefix;
+  // An article of one unnumbered part is often cited with «ч. 1».
+  return label === '' && citation.number === `${number}.1` ? TIERS.digitPrefix : undefined;
+}
+
+/**
+ * Scores the documents that `citation` names, by document index. With `actId`, only the sections of that act
+ * match. A scope that has no such number is ignored.
+ */
+export function matchCitation(
+  index: SearchIndex,
+  citation: CitationQuery,
+  isCandidate: (document: SearchDocument) => boolean,
+  actId?: string,
+): Map<number, number> {
+  const matches = index.documents.flatMap((document, documentIndex) => {
+    if (actId === undefined ? document.kind === 'actSection' : document.pageId !== actId) return [];
+    const tier = getNumberTier(document, citation);
+    if (tier === undefined || !isCandidate(document)) return [];
+    const priority = KINDS_BY_PRIORITY.findIndex((kinds) => kinds.includes(document.kind));
+    return [{ documentIndex, kind: document.kind, tier, score: tier - priority * KIND_STEP }];
+  });
+
+  const scope = citation.scope ?? (citation.partLabel === undefined ? undefined : 'article');
+  const scopedMatches = matches.filter(({ kind }) => scope && SCOPE_KINDS[scope].includes(kind));
+  const isScopeUsable =
+    scopedMatches.length > 0 ||
+    (scope !== undefined && actId === undefined && !citation.number.includes('.'));
+  return new Map(
+    (isScopeUsable ? scopedMatches : matches).map((match) => [match.documentIndex, match.score]),
+  );
+}

@@ -1,0 +1,39 @@
+import type { SearchHit, SearchResult } from '../../types/search';
+import type { SearchIndex } from './buildSearchIndex';
+import { rankDocuments, type RankedDocument, type Ranking } from './ranking/rankDocuments';
+import { createSnippet } from './results/createSnippet';
+import { groupDocuments } from './results/groupDocuments';
+import { listHighlightTerms } from './results/listHighlightTerms';
+
+export const MIN_QUERY_LENGTH = 2;
+
+function createHit(index: SearchIndex, { speedMatch, textSearch }: Ranking, hit: RankedDocument): SearchHit {
+  const { id, pageId } = hit.document;
+  // No part applies to this speed, so the row is the article, which shows no penalty.
+  if (speedMatch?.type === 'belowThreshold' && speedMatch.documentIndex === hit.documentIndex) {
+    return {
+      id: pageId,
+      snippet: `Наказывается только превышение более чем на ${speedMatch.thresholdKmh} км/ч`,
+    };
+  }
+  const snippet = hit.isPinned ? undefined : createSnippet(index, textSearch, hit);
+  return snippet === undefined ? { id } : { id, snippet };
+}
+
+export function searchContent(index: SearchIndex, query: string): SearchResult {
+  if (query.trim().length < MIN_QUERY_LENGTH) return { groups: [], highlightTerms: [] };
+
+  const ranking = rankDocuments(index, query, { isCandidate: () => true, isStrict: false });
+  const groups = groupDocuments(ranking.documents);
+  if (groups.length === 0) return { groups: [], highlightTerms: [] };
+
+  const allHits = groups.flatMap((group) => group.hits);
+  return {
+    groups: groups.map(({ kind, hits }) => ({
+      kind,
+      hits: hits.map((hit) => createHit(index, ranking, hit)),
+    })),
+    correctedQuery: ranking.correctedQuery,
+    highlightTerms: listHighlightTerms(index, ranking, allHits),
+  };
+}
