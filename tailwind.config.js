@@ -10,7 +10,9 @@ function defineFontSize(sizePoints, lineHeightPoints) {
 }
 
 module.exports = {
-  content: ['app', 'src/components', 'src/screens'].map((directory) => path.join(__dirname, directory, '**/*.tsx')),
+  content: ['app', 'src/components', 'src/screens'].map((directory) =>
+    path.join(__dirname, directory, '**/*.tsx'),
+  ),
   darkMode: 'class',
   presets: [require('nativewind/preset')],
   theme: {
@@ -21,6 +23,7 @@ module.exports = {
       // In px: bars have no room to grow, so their text is capped by maxFontSizeMultiplier.
       barTitle: ['20px', '26px'],
       barLabel: ['12px', '16px'],
+      footnote: defineFontSize(12, 16),
       caption: defineFontSize(13, 18),
       label: defineFontSize(15, 20),
       body: defineFontSize(16, 22),

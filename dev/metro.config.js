@@ -5,4 +5,8 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
-module.exports = withNativeWind(config, { input: '../global.css', inlineRem: 16, disableTypeScriptGeneration: true });
+module.exports = withNativeWind(config, {
+  input: '../global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,6 +1,9 @@
 import 'react-native-css-interop/dist/runtime/components';
 
-jest.mock('react-native-safe-area-context', () => jest.requireActual('react-native-safe-area-context/jest/mock').default);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
 
 // The test renderer has no layout, so FlashList gets the sizes of a tall window and of short rows.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

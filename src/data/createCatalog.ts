@@ -28,6 +28,7 @@ export function createCatalog(content: Content): Catalog {
     getSign: createLookup(() => content.signs),
     getTopic: createLookup(() => content.topics),
     getGuide: createLookup(() => content.guides),
+    getChecklist: createLookup(() => content.checklists),
     getQuestion: createLookup(() => content.questions),
     getImage: (id) => IMAGES[id]?.(),
 

@@ -2,7 +2,7 @@ import type { Content } from './content';
 import type { Guide, Topic } from './guidance';
 import type { Source } from './meta';
 import type { Sanction } from './penalties';
-import type { Question } from './practice';
+import type { ChecklistTemplate, Question } from './practice';
 import type { ActSection, Article, LegalAct, Part, RuleClause, RuleSection, Sign } from './provisions';
 
 export interface TextRange {
@@ -42,6 +42,7 @@ export interface Catalog {
   getActSection(id: string): { act: LegalAct; section: ActSection } | undefined;
   getTopic(id: string): Topic | undefined;
   getGuide(id: string): Guide | undefined;
+  getChecklist(id: string): ChecklistTemplate | undefined;
   getQuestion(id: string): Question | undefined;
   getSource(id: string): Source;
   getImage(id: string): number | undefined;

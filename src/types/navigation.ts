@@ -29,7 +29,7 @@ export type StackParamList = Record<ContentRouteName, ContentRouteParams> & {
   Topics: undefined;
   Library: undefined;
   Sources: undefined;
-  Calculator: { partId: string } | undefined;
+  Calculator: { partId: string; isCameraRecorded: boolean } | undefined;
   Checklists: undefined;
   ChecklistRun: { templateId: ChecklistTemplateId; runId?: string };
   ChecklistSummary: { runId: string };

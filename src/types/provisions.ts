@@ -10,6 +10,8 @@ export interface Wording {
   text: string | null;
 }
 
+export type WordingMode = 'official' | 'summary';
+
 export type Code = 'admin' | 'criminal';
 
 export interface SpeedExcess {

@@ -77,6 +77,12 @@ export interface QuestionStatistics {
   isLastCorrect: boolean;
 }
 
+export interface CategoryAccuracy {
+  category: QuestionCategory;
+  answerCount: number;
+  correctCount: number;
+}
+
 export type ThemeSetting = 'system' | 'light' | 'dark';
 export type TextSize = 'small' | 'medium' | 'large' | 'extraLarge';
 

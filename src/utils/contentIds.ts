@@ -40,12 +40,6 @@ export function getContentRoute(id: string): { name: ContentRouteName; params: C
   };
 }
 
-export function getFavoriteKind(id: string): FavoriteKind {
-  const favoriteKind = parseContentId(id).kind?.favoriteKind;
-  if (!favoriteKind) throw new Error(`id "${id}" cannot be a favorite`);
-  return favoriteKind;
-}
-
 /** «ПДД 2.7». Needs only the id, so it also names content that an update removed. */
 export function formatShortCitation(id: string): string {
   const { prefix, number, kind } = parseContentId(id);

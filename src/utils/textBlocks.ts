@@ -1,7 +1,5 @@
 import type { TextRange, TextReference } from '../types/catalog';
-
-export type TextBlock =
-  { type: 'paragraph' | 'listItem' | 'footnote'; text: string } | { type: 'table'; rows: string[][] };
+import type { TextBlock } from '../types/views';
 
 export interface TextSpan {
   text: string;

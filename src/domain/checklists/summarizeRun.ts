@@ -1,17 +1,6 @@
 import type { ChecklistItem } from '../../types/practice';
 import type { ChecklistAnswer, ChecklistRun } from '../../types/userData';
-
-export interface SummaryItem extends ChecklistAnswer {
-  /** True when a content update removed the item from the template. */
-  isRemoved: boolean;
-}
-
-export interface RunSummary {
-  violations: SummaryItem[];
-  passed: SummaryItem[];
-  notApplicable: SummaryItem[];
-  unchecked: SummaryItem[];
-}
+import type { RunSummary, SummaryItem } from '../../types/views';
 
 /** Returns the answers to items that `items` no longer has. */
 export function listRemovedAnswers(run: ChecklistRun, items: ChecklistItem[]): ChecklistAnswer[] {

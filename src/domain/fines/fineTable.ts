@@ -1,29 +1,9 @@
-import type { Jurisdiction, Penalty, Sanction, Subject } from '../../types/penalties';
+import type { FeatureFilter, FineFilter, FineRow, FineSort, SubjectFilter } from '../../types/fineTable';
+import type { Penalty, Sanction, Subject } from '../../types/penalties';
 import type { Article, Part } from '../../types/provisions';
 import { listPenalties } from './sanctions';
 
 export const TRAFFIC_CHAPTER = 12;
-
-export type SubjectFilter = 'any' | 'citizen' | 'official' | 'legalEntity';
-export type FeatureFilter = 'deprivation' | 'arrest' | 'detention' | 'discount' | 'noDiscount';
-
-export interface FineFilter {
-  subject: SubjectFilter;
-  /** A row must have every listed feature. */
-  features: FeatureFilter[];
-  jurisdiction: Exclude<Jurisdiction, 'both'> | 'any';
-}
-
-export interface FineSort {
-  key: 'article' | 'fine' | 'deprivation';
-  isDescending: boolean;
-}
-
-export interface FineRow {
-  part: Part;
-  /** The sanction that the row shows: the filtered subject's, or the part's first. */
-  sanction: Sanction;
-}
 
 /** In order of preference. A vehicle's owner may be a person or a company. */
 const SUBJECTS_BY_FILTER: Record<Exclude<SubjectFilter, 'any'>, Subject[]> = {

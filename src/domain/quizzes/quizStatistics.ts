@@ -1,11 +1,5 @@
 import type { Question, QuestionCategory } from '../../types/practice';
-import type { QuestionStatistics, QuizAttemptSummary } from '../../types/userData';
-
-export interface CategoryAccuracy {
-  category: QuestionCategory;
-  answerCount: number;
-  correctCount: number;
-}
+import type { CategoryAccuracy, QuestionStatistics, QuizAttemptSummary } from '../../types/userData';
 
 const QUESTION_CATEGORIES: QuestionCategory[] = ['fines', 'signs', 'rules'];
 

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+
+import type { ContentLinks } from '../../types/catalog';
+import type { SummaryItem } from '../../types/views';
+import { formatShortCitation } from '../../utils/contentIds';
+import { AppText } from '../common/AppText';
+import { Icon } from '../common/Icon';
+import { EntryRow } from '../provisions/EntryRow';
+import { getAnswerMark } from './answerMarks';
+
+export function SummaryItemView({ item, links }: { item: SummaryItem; links: ContentLinks }) {
+  const { itemText, partId, note, isRemoved } = item;
+  const entry = partId === undefined ? undefined : links.getEntry(partId);
+  return (
+    <View>
+      <View className="flex-row gap-2.5">
+        <Icon size={22} {...getAnswerMark(item)} />
+        <View className="flex-1 gap-1">
+          <AppText tone={isRemoved ? 'secondary' : 'primary'}>
+            {item.finding === 'violation' ? `Не выполнено: ${itemText}` : itemText}
+          </AppText>
+          {isRemoved && (
+            <AppText size="caption" tone="secondary">
+              Нет в действующей редакции
+            </AppText>
+          )}
+          {partId !== undefined && !entry && (
+            <AppText size="caption" tone="secondary">
+              {formatShortCitation(partId)}: этой части нет в действующей редакции
+            </AppText>
+          )}
+          {note !== '' && (
+            <AppText size="label" selectable className="overflow-hidden rounded-chip bg-surface px-3 py-2">
+              {note}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {entry && <EntryRow entry={entry} onOpen={links.openContent} />}
+    </View>
+  );
+}

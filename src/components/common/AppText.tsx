@@ -1,0 +1,57 @@
+import { Text, type TextProps } from 'react-native';
+
+import { useAppTheme } from '../../styles/theme';
+
+// Tailwind finds class names by scanning the source, so each one is written out.
+const SIZE_CLASSES = {
+  barTitle: 'text-barTitle',
+  barLabel: 'text-barLabel',
+  footnote: 'text-footnote',
+  caption: 'text-caption',
+  label: 'text-label',
+  body: 'text-body',
+  heading: 'text-heading',
+  title: 'text-title',
+  display: 'text-display',
+};
+const READING_SIZE_CLASSES = {
+  small: 'text-readingSmall',
+  medium: 'text-readingMedium',
+  large: 'text-readingLarge',
+  extraLarge: 'text-readingExtraLarge',
+};
+const WEIGHT_CLASSES = { regular: 'font-regular', strong: 'font-strong', heavy: 'font-heavy' };
+const TONE_CLASSES = {
+  primary: 'text-primary',
+  secondary: 'text-secondary',
+  onButton: 'text-onButton',
+  inverse: 'text-page',
+  accent: 'text-accent',
+  fine: 'text-fine',
+  danger: 'text-danger',
+  success: 'text-success',
+};
+
+export interface AppTextProps extends TextProps {
+  /** "reading" follows the text size in Settings. */
+  size?: keyof typeof SIZE_CLASSES | 'reading';
+  weight?: keyof typeof WEIGHT_CLASSES;
+  tone?: keyof typeof TONE_CLASSES;
+}
+
+export function AppText({
+  size = 'body',
+  weight = 'regular',
+  tone = 'primary',
+  className = '',
+  ...props
+}: AppTextProps) {
+  const { textSize } = useAppTheme();
+  const sizeClass = size === 'reading' ? READING_SIZE_CLASSES[textSize] : SIZE_CLASSES[size];
+  return (
+    <Text
+      className={`${sizeClass} ${WEIGHT_CLASSES[weight]} ${TONE_CLASSES[tone]} ${className}`}
+      {...props}
+    />
+  );
+}

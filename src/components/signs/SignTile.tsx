@@ -1,0 +1,39 @@
+import { Pressable, View } from 'react-native';
+
+import type { ContentLinks, TextRange } from '../../types/catalog';
+import type { Sign } from '../../types/provisions';
+import { LinkedText } from '../provisions/LinkedText';
+import { PlateImage } from '../provisions/PlateImage';
+
+export const SIGN_GRID = { maxColumnCount: 3, minColumnWidth: 78 };
+
+const IMAGE_HEIGHT = 84;
+
+interface SignTileProps {
+  sign: Sign;
+  links: ContentLinks;
+  findHighlights?: (text: string) => TextRange[];
+}
+
+export function SignTile({ sign: { id, number, name }, links, findHighlights }: SignTileProps) {
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${number} ${name}`}
+      onPress={() => links.openContent(id)}
+      className="grow gap-1.5 rounded-card bg-surface p-1.5 active:opacity-60"
+    >
+      <PlateImage source={links.getImage(id)} height={IMAGE_HEIGHT} />
+      <View className="px-0.5 pb-0.5">
+        <LinkedText text={number} highlights={findHighlights?.(number)} size="label" weight="heavy" />
+        <LinkedText
+          text={name}
+          highlights={findHighlights?.(name)}
+          size="footnote"
+          tone="secondary"
+          numberOfLines={3}
+        />
+      </View>
+    </Pressable>
+  );
+}

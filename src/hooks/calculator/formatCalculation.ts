@@ -1,0 +1,24 @@
+import type { CalculationView, DateLine } from '../../types/calculator';
+import { formatLongDate } from '../../utils/dates';
+
+function formatDateLine({ label, date, basis, shiftReason }: DateLine): string {
+  return `${label}: ${formatLongDate(date)} (${shiftReason ? `${basis}; ${shiftReason}` : basis})`;
+}
+
+/** The result as plain text, under `inputLines`. */
+export function formatCalculation(
+  inputLines: string[],
+  view: CalculationView,
+  limitation: DateLine[],
+): string {
+  return [
+    ...inputLines,
+    '',
+    ...view.totals.map(({ label, amount, detail }) => [label, amount, detail].filter(Boolean).join(' — ')),
+    ...view.dates.map(formatDateLine),
+    ...limitation.map((line) => `Срок давности. ${formatDateLine(line)}`),
+    `Если не оплатить (ч. 1 ст. 20.25 КоАП РФ): штраф ${view.nonPayment.fine} ${view.nonPayment.otherPenalties}`,
+    '',
+    ...view.notes,
+  ].join('\n');
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+
+import { useCatalog } from '../../contexts/CatalogContext';
+import { useDatePicker } from '../../contexts/DatePickerContext';
+import { getApplicableCircumstances } from '../../domain/fines/getApplicableCircumstances';
+import { parseAmount } from '../../domain/fines/parseAmount';
+import { getLowestFine } from '../../domain/fines/sanctions';
+import type { StackParamList } from '../../types/navigation';
+import { formatNumericDate } from '../../utils/dates';
+import { formatInteger, formatRubles } from '../../utils/formatNumbers';
+import { useContentLinks } from '../useContentLinks';
+import { useCopyText } from '../useCopyText';
+import { useToday } from '../useToday';
+import { describeCalculation } from './describeCalculation';
+import { describeLimitation } from './describeLimitation';
+import { AMOUNT_ERROR_MESSAGES } from './fieldMessages';
+import { formatCalculation } from './formatCalculation';
+import { useCalculatorDates } from './useCalculatorDates';
+import { usePartPicker } from './usePartPicker';
+
+export function useCalculator(params: StackParamList['Calculator']) {
+  const catalog = useCatalog();
+  const links = useContentLinks();
+  const copyText = useCopyText();
+  const today = useToday();
+
+  function formatLowestFine(id: string): string | undefined {
+    const rubles = getLowestFine(catalog.getPart(id)?.part.sanctions ?? []);
+    return rubles === undefined ? undefined : formatInteger(rubles);
+  }
+
+  const [partId, setPartId] = useState(params?.partId);
+  /** Undefined until the user types: the field then holds the part's lowest fine. */
+  const [typedAmount, setTypedAmount] = useState<string>();
+  const [isCameraRecorded, setIsCameraRecorded] = useState(params?.isCameraRecorded ?? false);
+  const [isForeignVehicle, setIsForeignVehicle] = useState(false);
+  const dateFields = useCalculatorDates(today);
+  const { dates } = dateFields;
+
+  const { article, part } = (partId && catalog.getPart(partId)) || {};
+  const partEntry = part && links.getEntry(part.id);
+  const circumstances = getApplicableCircumstances(article);
+  const amountText = typedAmount ?? (partId && formatLowestFine(partId));
+  const amount = amountText === undefined ? undefined : parseAmount(amountText);
+
+  const input = dateFields.isValid &&
+    amount?.rubles !== undefined && {
+      ...dates,
+      amountRubles: amount.rubles,
+      isDiscountExcluded: part?.discountExcluded,
+      isCameraRecorded: circumstances.camera && isCameraRecorded,
+      isForeignVehicle: circumstances.foreignVehicle && isForeignVehicle,
+    };
+  const view = input ? describeCalculation(input, catalog.content.meta.rulesetParams, today) : undefined;
+  const limitation =
+    part && dates.offenceDate && dateFields.isValid
+      ? describeLimitation(dates.offenceDate, part.limitation)
+      : [];
+
+  function copyResult() {
+    if (!input || !view) return;
+    const inputLines = [
+      `Штраф ${formatRubles(input.amountRubles)}${partEntry ? ` по ${partEntry.citation}` : ''}`,
+      `Постановление от ${formatNumericDate(dates.decisionDate)}, копия получена ${formatNumericDate(dates.receiptDate)}`,
+    ];
+    copyText(formatCalculation(inputLines, view, limitation));
+  }
+
+  return {
+    amountField: {
+      value: amountText ?? '',
+      error: amount?.error && AMOUNT_ERROR_MESSAGES[amount.error],
+      onChangeText: setTypedAmount,
+    },
+    part,
+    partEntry,
+    partPicker: usePartPicker(setPartId),
+    clearPart: () => setPartId(undefined),
+    dateFields,
+    DatePicker: useDatePicker(),
+    cameraSwitch: circumstances.camera && { value: isCameraRecorded, onChange: setIsCameraRecorded },
+    foreignVehicleSwitch: circumstances.foreignVehicle && {
+      value: isForeignVehicle,
+      onChange: setIsForeignVehicle,
+    },
+    view,
+    limitation,
+    today,
+    links,
+    copyResult,
+  };
+}

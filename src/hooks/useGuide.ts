@@ -1,0 +1,66 @@
+import { useCallback, useState } from 'react';
+
+import { useCatalog } from '../contexts/CatalogContext';
+import { useServices } from '../contexts/ServicesContext';
+import {
+  answerSpeedQuestion,
+  followGuide,
+  MAX_SPEED_KMH,
+  parseSpeed,
+  type GuideAnswer,
+} from '../domain/guides/followGuide';
+import type { SpeedForm } from '../types/views';
+import { requireValue } from '../utils/requireValue';
+import { useBackButton } from './useBackButton';
+import { useContentLinks } from './useContentLinks';
+import { usePenaltyCards } from './usePenaltyCards';
+import { useRecordVisit } from './useRecordVisit';
+
+const SPEED_ERROR = `Введите целое число от 1 до ${MAX_SPEED_KMH}`;
+
+export function useGuide(id: string) {
+  const guide = requireValue(useCatalog().getGuide(id), `guide "${id}"`);
+  const { haptics } = useServices();
+  const [answers, setAnswers] = useState<GuideAnswer[]>([]);
+  const [limit, setLimit] = useState('');
+  const [measured, setMeasured] = useState('');
+  const [isSpeedSubmitted, setIsSpeedSubmitted] = useState(false);
+  const progress = followGuide(guide, answers);
+  useRecordVisit(id);
+  useBackButton(
+    answers.length > 0,
+    useCallback(() => setAnswers((currentAnswers) => currentAnswers.slice(0, -1)), []),
+  );
+
+  function addAnswer(answer: GuideAnswer) {
+    haptics.playFeedback('selection');
+    setAnswers([...answers, answer]);
+  }
+
+  const limitKmh = parseSpeed(limit);
+  const measuredKmh = parseSpeed(measured);
+  const speedForm: SpeedForm = {
+    limit,
+    measured,
+    limitError: isSpeedSubmitted && !limitKmh ? SPEED_ERROR : undefined,
+    measuredError: isSpeedSubmitted && !measuredKmh ? SPEED_ERROR : undefined,
+    setLimit,
+    setMeasured,
+    submit() {
+      const { currentNode } = progress;
+      setIsSpeedSubmitted(true);
+      if (currentNode.type !== 'speed' || !limitKmh || !measuredKmh) return;
+      addAnswer(answerSpeedQuestion(currentNode, limitKmh, measuredKmh));
+    },
+  };
+
+  return {
+    ...progress,
+    guide,
+    speedForm,
+    addAnswer,
+    returnToStep: (stepIndex: number) => setAnswers(answers.slice(0, stepIndex)),
+    links: useContentLinks(),
+    createPenaltyCard: usePenaltyCards(),
+  };
+}

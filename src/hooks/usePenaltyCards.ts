@@ -1,0 +1,36 @@
+import { useCatalog } from '../contexts/CatalogContext';
+import { getContentEntry } from '../data/getContentEntry';
+import { getLowestFine, narrowSanctions } from '../domain/fines/sanctions';
+import type { GuideResultNode } from '../types/guidance';
+import type { PenaltyCardModel } from '../types/views';
+import { formatSanctions } from '../utils/formatPenalty';
+import { requireValue } from '../utils/requireValue';
+import { useAppNavigation } from './useAppNavigation';
+import { useCopyText } from './useCopyText';
+
+/** Returns the function that builds the model of a part's penalty card. */
+export function usePenaltyCards() {
+  const catalog = useCatalog();
+  const navigation = useAppNavigation();
+  const copyText = useCopyText();
+  const { rulesetParams } = catalog.content.meta;
+
+  return (partId: string, condition?: GuideResultNode['condition']): PenaltyCardModel => {
+    const { article, part } = requireValue(catalog.getPart(partId), `part "${partId}"`);
+    const { citation } = requireValue(getContentEntry(catalog, partId), `entry "${partId}"`);
+    const sanctions = narrowSanctions(part.sanctions, condition, rulesetParams);
+    const amountRubles = getLowestFine(sanctions);
+    const calculatorParams = { partId, isCameraRecorded: condition === 'camera' };
+
+    return {
+      part,
+      citation,
+      sanctions,
+      isCriminal: article.code === 'criminal',
+      discountPercent: rulesetParams.discountPercent,
+      copyPart: () => copyText([citation, part.summary, formatSanctions(sanctions)].join('\n')),
+      openCalculator:
+        amountRubles === undefined ? undefined : () => navigation.navigate('Calculator', calculatorParams),
+    };
+  };
+}

@@ -1,0 +1,95 @@
+// What hooks hand to components.
+import type { ContentLinks, TextRange } from './catalog';
+import type { Sanction } from './penalties';
+import type { ChecklistItem } from './practice';
+import type { ActSection, Part } from './provisions';
+import type { SearchGroupKind, SearchHit, SearchResult } from './search';
+import type { ChecklistAnswer, ChecklistFinding } from './userData';
+
+export type TextBlock =
+  { type: 'paragraph' | 'listItem' | 'footnote'; text: string } | { type: 'table'; rows: string[][] };
+
+export interface EntryGroup {
+  title?: string;
+  items: SearchHit[];
+}
+
+export interface HomeTile {
+  icon: string;
+  title: string;
+  subtitle: string;
+  open: () => void;
+}
+
+export interface SearchModel {
+  query: string;
+  /** The query that `result` answers; it lags behind `query` while the user types. */
+  appliedQuery: string;
+  /** Undefined while the query is too short. */
+  result?: SearchResult;
+  selectedKind: SearchGroupKind | 'all';
+  recentIds: string[];
+  links: ContentLinks;
+  changeQuery: (query: string) => void;
+  selectKind: (kind: SearchGroupKind | 'all') => void;
+  findHighlights: (text: string) => TextRange[];
+}
+
+export interface TextFilter {
+  query: string;
+  /** The query that `ids` answers; it lags behind `query` while the user types. */
+  appliedQuery: string;
+  ids: string[];
+  findHighlights?: (text: string) => TextRange[];
+  setQuery: (query: string) => void;
+  clearQuery: () => void;
+}
+
+export interface PenaltyCardModel {
+  part: Part;
+  citation: string;
+  /** The part's sanctions, or those left after a guide's answers. */
+  sanctions: Sanction[];
+  isCriminal: boolean;
+  discountPercent: number;
+  copyPart: () => void;
+  /** Absent when there is no fine to calculate. */
+  openCalculator?: () => void;
+}
+
+export interface SpeedForm {
+  limit: string;
+  measured: string;
+  limitError?: string;
+  measuredError?: string;
+  setLimit: (limit: string) => void;
+  setMeasured: (measured: string) => void;
+  submit: () => void;
+}
+
+/** A section's title when `block` is absent. */
+export interface ReaderRow {
+  key: string;
+  section: ActSection;
+  block?: TextBlock;
+}
+
+export interface ChecklistItemActions {
+  maxNoteLength: number;
+  toggleChecked: (item: ChecklistItem) => void;
+  toggleFinding: (item: ChecklistItem, finding: ChecklistFinding) => void;
+  selectPart: (item: ChecklistItem, partId: string) => void;
+  changeNote: (item: ChecklistItem, note: string) => void;
+}
+
+export interface SummaryItem extends ChecklistAnswer {
+  /** True when a content update removed the item from the template. */
+  isRemoved: boolean;
+}
+
+export interface RunSummary {
+  violations: SummaryItem[];
+  passed: SummaryItem[];
+  notApplicable: SummaryItem[];
+  unchecked: SummaryItem[];
+}
