@@ -1,3 +1,8 @@
+import { BEACONS } from './illustrations/beacons';
+import { GESTURE_PLANS } from './illustrations/gesturePlans';
+import { GESTURES } from './illustrations/gestures';
+import { IDENTIFICATION_MARKS } from './illustrations/identificationMarks';
+import { LICENCE_CATEGORIES } from './illustrations/licenceCategories';
 import { MARKINGS } from './markings';
 import { INFORMATION_SIGNS } from './signs/information';
 import { MANDATORY_SIGNS } from './signs/mandatory';
@@ -23,4 +28,10 @@ export const SIGN_DRAWINGS: Record<string, Drawing> = {
 };
 
 /** Pictures that are not signs or markings, keyed by illustration id. */
-export const ILLUSTRATIONS: Record<string, Drawing> = {};
+export const ILLUSTRATIONS: Record<string, Drawing> = {
+  ...GESTURES,
+  ...GESTURE_PLANS,
+  ...IDENTIFICATION_MARKS,
+  ...BEACONS,
+  ...LICENCE_CATEGORIES,
+};
