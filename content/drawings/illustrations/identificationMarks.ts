@@ -138,7 +138,7 @@ export const IDENTIFICATION_MARKS: Record<string, Drawing> = {
     drawPanel(200, 200, yellow) + translateShape(drawChildren(black, yellow), 0, 0, 1.76),
   ),
   'illustration:mark-deaf-driver': drawDeafDriverMark(),
-  'illustration:mark-learner': drawTriangleMark(200, 20, red, white, drawText('У', 0, 29, 84, black)),
+  'illustration:mark-learner': drawTriangleMark(200, 20, red, white, drawText('У', 0, 31, 73, black, 0.94)),
   'illustration:mark-speed-limit': drawSpeedLimitMark(),
   'illustration:mark-dangerous-goods': drawDangerousGoodsMark(),
   'illustration:mark-oversize': drawCentered(400, 400, drawStripedSquare(400)),
