@@ -38,7 +38,7 @@ parts:
     jurisdictionNote: Рассматривает полиция, но она может передать дело судье (ч. 2 ст. 23.1).
     limitation: [{ count: 60, unit: days, body: police }, { count: 90, unit: days, body: court }]
     discountExcluded: true
-    enforces: [clause:6.9, clause:12.4, clause:15.1, clause:15.2, clause:15.3]
+    enforces: [clause:6.9, clause:12.4, clause:12.5, clause:15.1, clause:15.2, clause:15.3]
     repeat: [admin:12.10:3]
   - label: '2'
     title: Прочие нарушения правил проезда переезда
@@ -82,4 +82,4 @@ parts:
     jurisdiction: court
     limitation: [{ count: 90, unit: days }]
     discountExcluded: true
-    enforces: [clause:6.9, clause:12.4, clause:15.1, clause:15.2, clause:15.3]
+    enforces: [clause:6.9, clause:12.4, clause:12.5, clause:15.1, clause:15.2, clause:15.3]

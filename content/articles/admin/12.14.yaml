@@ -57,7 +57,7 @@ parts:
     jurisdiction: police
     limitation: [{ count: 60, unit: days }]
     discountExcluded: false
-    enforces: [clause:8.5, clause:8.7]
+    enforces: [clause:8.5]
   - label: '2'
     title: Разворот или задний ход в запрещённом месте
     summary: >-
@@ -85,7 +85,7 @@ parts:
     discountExcluded: false
     enforces: [clause:8.11, clause:8.12]
   - label: '3'
-    title: Не уступил дорогу при манёвре вне перекрёстка
+    title: Не уступил дорогу при манёвре
     summary: >-
       Водитель вопреки ПДД не уступил дорогу ТС, у которого было преимущество. Случаи из ч. 2 ст. 12.13 и ст. 12.17 сюда
       не входят.
@@ -112,4 +112,13 @@ parts:
     jurisdiction: police
     limitation: [{ count: 60, unit: days }]
     discountExcluded: false
-    enforces: [clause:8.1, clause:8.3, clause:8.4, clause:8.8, clause:8.9, clause:8.10, clause:17.3, sign:2.6]
+    enforces:
+      - clause:8.1
+      - clause:8.3
+      - clause:8.4
+      - clause:8.8
+      - clause:8.9
+      - clause:8.10
+      - clause:8.12
+      - clause:17.3
+      - sign:2.6

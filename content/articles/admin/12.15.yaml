@@ -57,6 +57,7 @@ parts:
       - clause:9.12
       - clause:11.7
       - clause:24.7
+      - sign:5.14.2
       - marking:1.2
   - label: '1.1'
     title: Тихоходное ТС не пропустило попутный транспорт
@@ -104,7 +105,15 @@ parts:
     jurisdiction: police
     limitation: [{ count: 60, unit: days }]
     discountExcluded: false
-    enforces: [clause:9.9, sign:4.4.1, sign:4.5.1, sign:4.5.2, sign:4.5.4, sign:4.5.5, marking:1.23.2]
+    enforces:
+      - clause:9.9
+      - sign:4.4.1
+      - sign:4.5.1
+      - sign:4.5.2
+      - sign:4.5.4
+      - sign:4.5.5
+      - marking:1.23.2
+      - marking:1.23.3
   - label: '3'
     title: Выезд на встречную полосу при объезде препятствия
     summary: >-

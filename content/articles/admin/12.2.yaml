@@ -180,7 +180,7 @@ parts:
     jurisdiction: court
     limitation: [{ count: 90, unit: days }]
     discountExcluded: false
-    enforces: [admission:2, admission:11, fault:10.1]
+    enforces: [clause:2.2, admission:2, admission:11, fault:10.1]
 notes:
   - label: ''
     summary: |-

@@ -34,6 +34,9 @@ parts:
     jurisdiction: court
     limitation: [{ count: 1, unit: years }]
     discountExcluded: true
+    measuresNote: >-
+      После определения о возбуждении дела водителя освидетельствуют на алкоголь даже без признаков опьянения (ч. 1.1
+      ст. 27.12).
     enforces: [clause:1.5]
   - label: '2'
     title: Нарушение, повлёкшее вред здоровью средней тяжести
@@ -58,6 +61,9 @@ parts:
     jurisdiction: court
     limitation: [{ count: 1, unit: years }]
     discountExcluded: true
+    measuresNote: >-
+      После определения о возбуждении дела водителя освидетельствуют на алкоголь даже без признаков опьянения (ч. 1.1
+      ст. 27.12).
     enforces: [clause:1.5]
 notes:
   - label: '1'

@@ -37,11 +37,8 @@ parts:
     jurisdiction: court
     limitation: [{ count: 1, unit: years }]
     discountExcluded: true
-    removal: true
     detention: true
-    measuresNote: >-
-      От управления отстраняют, если есть достаточные основания полагать, что водитель в состоянии опьянения (ч. 1 ст.
-      27.12).
+    measuresNote: При признаках опьянения водителя также отстраняют от управления (ч. 1 ст. 27.12).
     enforces: [clause:2.3.2]
     repeat: [criminal:264.1:1]
   - label: '2'
@@ -69,10 +66,7 @@ parts:
     jurisdiction: court
     limitation: [{ count: 1, unit: years }]
     discountExcluded: true
-    removal: true
     detention: true
-    measuresNote: >-
-      От управления отстраняют, если есть достаточные основания полагать, что водитель в состоянии опьянения (ч. 1 ст.
-      27.12).
+    measuresNote: При признаках опьянения водителя также отстраняют от управления (ч. 1 ст. 27.12).
     enforces: [clause:2.3.2]
     repeat: [criminal:264.1:1]

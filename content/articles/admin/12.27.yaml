@@ -29,7 +29,7 @@ parts:
     jurisdiction: police
     limitation: [{ count: 60, unit: days }]
     discountExcluded: false
-    enforces: [clause:2.5, clause:2.6, clause:2.6.1, clause:7.2]
+    enforces: [clause:2.5, clause:2.6, clause:2.6.1, clause:7.1, clause:7.2]
   - label: '2'
     title: Оставление места ДТП
     summary: Водитель вопреки ПДД покинул место ДТП, в котором участвовал, и признаков преступления в этом нет.
@@ -86,9 +86,6 @@ parts:
     jurisdiction: court
     limitation: [{ count: 1, unit: years }]
     discountExcluded: true
-    removal: true
     detention: true
-    measuresNote: >-
-      От управления отстраняют, если есть достаточные основания полагать, что водитель в состоянии опьянения (ч. 1 ст.
-      27.12).
+    measuresNote: При признаках опьянения водителя также отстраняют от управления (ч. 1 ст. 27.12).
     enforces: [clause:2.7]

@@ -47,6 +47,8 @@ parts:
       - clause:5.2
       - clause:6.5
       - clause:6.10
+      - clause:6.14
+      - clause:6.15
       - clause:16.1
       - clause:17.1
       - sign:3.10
@@ -82,13 +84,13 @@ parts:
     discountExcluded: false
     enforces:
       - clause:6.5
+      - clause:6.10
+      - clause:6.14
       - clause:16.1
       - clause:19.1
       - clause:24.1
       - clause:24.2
       - clause:24.2(1)
-      - clause:24.3
-      - clause:24.4
       - clause:24.5
       - clause:24.6
       - clause:24.6(1)
@@ -96,7 +98,6 @@ parts:
       - clause:24.9
       - clause:24.10
       - clause:24.11
-      - clause:25.1
       - clause:25.2
       - clause:25.3
       - clause:25.4

@@ -32,6 +32,7 @@ parts:
     jurisdiction: police
     limitation: [{ count: 60, unit: days }]
     discountExcluded: false
+    measuresNote: Допущенного водителя отстраняют, а ТС задерживают по его собственному нарушению.
     enforces: [admission:12]
 notes:
   - label: ''

@@ -28,9 +28,9 @@ parts:
           - penalties:
               - { kind: fine, minRubles: 500, maxRubles: 500 }
     jurisdiction: police
+    jurisdictionNote: Дела о тракторах и самоходных машинах рассматривает и гостехнадзор (ст. 23.35).
     limitation: [{ count: 60, unit: days }]
     discountExcluded: false
-    enforces: [clause:2.1.1(1)]
   - label: '2'
     title: Отсутствие ОСАГО
     summary: >-
@@ -57,6 +57,7 @@ parts:
           - penalties:
               - { kind: fine, minRubles: 800, maxRubles: 800 }
     jurisdiction: police
+    jurisdictionNote: Дела о тракторах и самоходных машинах рассматривает и гостехнадзор (ст. 23.35).
     limitation: [{ count: 60, unit: days }]
     discountExcluded: false
     enforces: [clause:2.1.1(1), admission:11]
@@ -80,6 +81,7 @@ parts:
           - penalties:
               - { kind: fine, minRubles: 3000, maxRubles: 5000 }
     jurisdiction: police
+    jurisdictionNote: Дела о тракторах и самоходных машинах рассматривает и гостехнадзор (ст. 23.35).
     limitation: [{ count: 60, unit: days }]
     discountExcluded: false
     enforces: [clause:2.1.1(1), admission:11]

@@ -48,7 +48,6 @@ parts:
     discountExcluded: false
     enforces:
       - clause:2.3.1
-      - admission:3
       - admission:4.1
       - admission:8
       - admission:11

@@ -96,6 +96,7 @@ parts:
     jurisdiction: police
     limitation: [{ count: 60, unit: days }]
     discountExcluded: false
+    measuresNote: Того, кто сел за руль, отстраняют, а ТС задерживают по его собственному нарушению.
     enforces: [clause:2.7]
   - label: '4'
     title: Повторное управление после лишения прав

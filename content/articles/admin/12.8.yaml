@@ -67,6 +67,7 @@ parts:
     jurisdiction: court
     limitation: [{ count: 1, unit: years }]
     discountExcluded: true
+    measuresNote: Нетрезвого водителя отстраняют, а ТС задерживают по его собственному нарушению.
     enforces: [clause:2.7]
   - label: '3'
     title: Управление в состоянии опьянения без прав

@@ -222,10 +222,10 @@ parts:
           - penalties:
               - { kind: fine, minRubles: 2000, maxRubles: 4000 }
               - { kind: expulsion }
-    jurisdiction: both
+    jurisdiction: other
     jurisdictionNote: >-
-      Рассматривает полиция, если нарушение обнаружили её сотрудники. Судья — если дело возбудили
-      уголовно-исполнительная система, государственная охрана, ФСБ или Росгвардия (ч. 1.9 ст. 23.1).
+      Если нарушение обнаружила полиция — руководитель её отдела, но не ГИБДД (ч. 2 ст. 23.3). Если дело возбудили
+      ФСИН, госохрана, ФСБ или Росгвардия — судья (ч. 1.9 ст. 23.1).
     limitation: [{ count: 60, unit: days, body: police }, { count: 90, unit: days, body: court }]
     discountExcluded: true
 notes:
