@@ -24,6 +24,7 @@ parts:
       - не горит подсветка номера
       - погнутый номер
       - нестандартный госномер
+      - номер не видно
     sanctions:
       - subject: unspecified
         alternatives:
@@ -63,6 +64,8 @@ parts:
       - потерял номер
       - мотоцикл без номера
       - магнит на номере
+      - нет номера
+      - езда без госномеров
     sanctions:
       - subject: unspecified
         alternatives:

@@ -28,6 +28,7 @@ parts:
       - отказ от меда
       - отказался сдавать кровь
       - подменил мочу
+      - отказ от освидетельствования
     sanctions:
       - subject: unspecified
         alternatives:

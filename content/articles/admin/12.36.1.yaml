@@ -24,6 +24,8 @@ parts:
       - сидел в телефоне
       - трубка у уха
       - гаджет за рулём
+      - держал телефон в руках
+      - звонок за рулём
     sanctions:
       - subject: unspecified
         alternatives:

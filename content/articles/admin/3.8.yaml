@@ -9,6 +9,7 @@ searchTerms:
   - отобрали права
   - лишение ВУ
   - лишение водительского удостоверения
+  - лишение
 related: [admin:32.6, admin:32.7, admin:23.1, admin:4.6, admin:12.7]
 parts:
   - label: '1'
