@@ -41,6 +41,7 @@ parts:
       - езда без бампера
       - без брызговиков
       - одна фара не горит
+      - не работают поворотники
     sanctions:
       - subject: unspecified
         alternatives:

@@ -10,6 +10,7 @@ searchTerms:
   - фотовидеофиксация
   - письмо счастья
   - штраф на владельца машины
+  - камера
 related: [admin:1.5, admin:4.1, admin:28.6, admin:29.5, admin:30.1, admin:30.3]
 parts:
   - label: '1'
