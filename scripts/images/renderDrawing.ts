@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import type { Drawing } from '../../content/drawings/svg';
 
 const FONT_FILE = require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
-const PALETTE_SIZE = 64;
+const PALETTE_SIZE = 256;
 
 /** Renders `drawing` to a palette PNG whose longer side is `sizePixels`. System fonts are never used. */
 export async function renderDrawing(drawing: Drawing, sizePixels: number): Promise<Buffer> {
