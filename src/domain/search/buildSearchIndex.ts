@@ -32,7 +32,10 @@ function listPhraseFields(document: SearchDocument): FieldSource[] {
   return [
     ['title', document.title],
     ...document.searchTerms.map((phrase): FieldSource => ['searchTerm', phrase]),
-    ...document.inheritedPhrases.map((phrase): FieldSource => ['inherited', phrase]),
+    ...document.inheritedPhrases.map((phrase): FieldSource => [
+      document.isFirstChild ? 'inheritedByFirst' : 'inherited',
+      phrase,
+    ]),
   ];
 }
 

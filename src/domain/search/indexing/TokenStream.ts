@@ -1,7 +1,8 @@
 import { foldText, splitWords } from '../text/foldText';
 import { STOP_TERM_ID, type Vocabulary } from './Vocabulary';
 
-export type FieldKind = 'title' | 'searchTerm' | 'inherited' | 'context' | 'summary' | 'text';
+export type FieldKind =
+  'title' | 'searchTerm' | 'inheritedByFirst' | 'inherited' | 'context' | 'summary' | 'text';
 
 /** One indexed string of a document. Its tokens are at positions `start` to `end - 1`. */
 export interface Field {

@@ -1,6 +1,14 @@
 import type { Content } from '../../../types/content';
 import type { Guide, Topic, TopicBlock } from '../../../types/guidance';
-import type { Article, LegalAct, Part, RuleClause, Sign, SignGroup } from '../../../types/provisions';
+import type {
+  Article,
+  LegalAct,
+  Part,
+  RuleClause,
+  RuleSection,
+  Sign,
+  SignGroup,
+} from '../../../types/provisions';
 import { parseContentId } from '../../../utils/contentIds';
 
 export type DocumentKind =
@@ -31,13 +39,17 @@ export interface SearchDocument {
   label?: string;
   title: string;
   searchTerms: string[];
-  /** The title and search terms of a part's article. */
+  /** The title and search terms of the article or section that contains the document. */
   inheritedPhrases: string[];
-  /** Names the act, section or group. It narrows a query, and is not a match by itself. */
+  /** Names the kind or the act («знак», «пленум»). It completes any phrase, and is not a match by itself. */
   context: string;
   summary: string;
   text: string | null;
   part?: Part;
+  /** True for the first part of an article or the first clause of a section. */
+  isFirstChild?: boolean;
+  /** True for a sign with the name of the previous one, such as its mirror image. */
+  isVariant?: boolean;
 }
 
 const TRAFFIC_CHAPTER = 12;
@@ -68,44 +80,79 @@ function getPartKind(article: Article, part: Part): DocumentKind {
 }
 
 function listArticleDocuments(article: Article): SearchDocument[] {
-  const { number } = article;
-  const context = article.code === 'criminal' ? 'УК уголовный кодекс' : 'КоАП административный кодекс';
-  const parts = article.parts.map((part) => {
+  const { number, officialTitle } = article;
+  const context = article.code === 'criminal' ? 'статья УК уголовного кодекса' : 'статья КоАП';
+  const parts = article.parts.map((part, partIndex) => {
     const { id, label, title, searchTerms, summary, text } = part;
+    const isFirstChild = partIndex === 0;
     const inheritedPhrases = [article.title, ...article.searchTerms];
-    const kind = getPartKind(article, part);
-    const fields = { id, kind, number, label, title, searchTerms, inheritedPhrases, summary, text, part };
-    return createDocument({ ...fields, context: `${context}. ${article.officialTitle ?? ''}` });
+    if (isFirstChild && officialTitle) inheritedPhrases.push(officialTitle);
+    const wording = { title, searchTerms, inheritedPhrases, context, summary, text };
+    return createDocument({
+      id,
+      kind: getPartKind(article, part),
+      number,
+      label,
+      part,
+      isFirstChild,
+      ...wording,
+    });
   });
   const notes = article.notes.map(({ id, label, summary, text }) =>
-    createDocument({ id, kind: 'note', number, label, title: '', summary, text, context: article.title }),
+    createDocument({
+      id,
+      kind: 'note',
+      number,
+      label,
+      title: '',
+      summary,
+      text,
+      context: `${context} примечание`,
+    }),
   );
   return [...parts, ...notes];
 }
 
-function listClauseDocuments(clause: RuleClause, sectionTitle: string): SearchDocument[] {
-  const { id, number, title, searchTerms, summary, text } = clause;
-  const { prefix } = parseContentId(id);
-  const kind = prefix === 'admission' || prefix === 'fault' ? prefix : 'clause';
-  const context = `ПДД. ${sectionTitle}. ${clause.heading ?? ''}`;
-  return [
-    createDocument({ id, kind, number, title, searchTerms, summary, text, context }),
-    ...clause.terms.map(({ name, ...term }) =>
-      createDocument({ ...term, kind: 'term', title: name, context: 'ПДД термин понятие определение' }),
-    ),
-  ];
+function listSectionDocuments(section: RuleSection, clauses: RuleClause[]): SearchDocument[] {
+  return clauses.flatMap(({ id, number, heading, title, searchTerms, summary, text, terms }, clauseIndex) => {
+    const { prefix } = parseContentId(id);
+    const kind = prefix === 'admission' || prefix === 'fault' ? prefix : 'clause';
+    const isFirstChild = clauseIndex === 0;
+    const inheritedPhrases = [
+      ...(kind === 'clause' || isFirstChild ? [section.title] : []),
+      ...(heading ? [heading] : []),
+    ];
+    const wording = { title, searchTerms, inheritedPhrases, context: 'пункт ПДД', summary, text };
+    return [
+      createDocument({ id, kind, number, isFirstChild, ...wording }),
+      ...terms.map(({ name, ...term }) =>
+        createDocument({ ...term, kind: 'term', title: name, context: 'ПДД термин понятие определение' }),
+      ),
+    ];
+  });
 }
 
-function createSignDocument(sign: Sign): SearchDocument {
+function createSignDocument(sign: Sign, signIndex: number, signs: Sign[]): SearchDocument {
   const { id, number, searchTerms, text } = sign;
   const kind = sign.group === 'markings' ? 'marking' : 'sign';
   const summary = [sign.meaning, sign.zone, sign.exceptions].filter(Boolean).join('\n');
   const context = SIGN_CONTEXTS[sign.group];
-  return createDocument({ id, kind, number, title: sign.name, searchTerms, summary, text, context });
+  const isVariant = sign.name === signs[signIndex - 1]?.name;
+  return createDocument({
+    id,
+    kind,
+    number,
+    title: sign.name,
+    searchTerms,
+    summary,
+    text,
+    context,
+    isVariant,
+  });
 }
 
 function listActDocuments(act: LegalAct): SearchDocument[] {
-  const context = `${act.citationName}. ${act.title}`;
+  const context = act.type === 'law' ? `${act.citationName} ${act.title}` : act.citationName;
   return [
     createDocument({
       id: act.id,
@@ -153,9 +200,11 @@ function createGuideDocument({ id, title, shortTitle, searchTerms, nodes }: Guid
 /** Yields one batch per content file, because the first read of a file loads it. */
 export function* listDocumentBatches(content: Content): Generator<SearchDocument[]> {
   yield content.articles.flatMap(listArticleDocuments);
-  const sectionTitles = new Map(content.sections.map(({ num, title }) => [num, title]));
-  yield content.clauses.flatMap((clause) =>
-    listClauseDocuments(clause, sectionTitles.get(clause.sectionNum) ?? ''),
+  yield content.sections.flatMap((section) =>
+    listSectionDocuments(
+      section,
+      content.clauses.filter((clause) => clause.sectionNum === section.num),
+    ),
   );
   yield content.signs.map(createSignDocument);
   yield content.acts.flatMap(listActDocuments);

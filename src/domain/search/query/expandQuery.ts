@@ -22,6 +22,7 @@ export interface Variant {
 }
 
 export interface ExpandedQuery {
+  text: string;
   words: QueryWord[];
   variants: Variant[];
 }
@@ -58,9 +59,9 @@ function listWords(index: SearchIndex, text: string): QueryWord[] {
     : words.map((word) => ({ ...word, role: 'required' }));
 }
 
-/** Reads two neighbors as one word: «евро протокол», «не трезвый». */
+/** Reads a negation and the next word as one word: «не трезвый». */
 function findJoinedReading(index: SearchIndex, word: QueryWord, nextWord?: QueryWord): Reading | undefined {
-  if (!nextWord || /\d/.test(word.text + nextWord.text)) return undefined;
+  if (!nextWord || word.role !== 'negation') return undefined;
   const termId = index.vocabulary.findTermId(word.text + nextWord.text);
   const isNewTerm =
     termId !== undefined && termId !== STOP_TERM_ID && termId !== word.readings[0]?.termIds[0];
@@ -117,5 +118,5 @@ export function expandQuery(index: SearchIndex, text: string): ExpandedQuery {
     const key = `${variant.wordIndex}:${variant.wordCount}:${variant.termIds.join()}`;
     if (variant.weight > (variantsByKey.get(key)?.weight ?? 0)) variantsByKey.set(key, variant);
   }
-  return { words, variants: [...variantsByKey.values()] };
+  return { text, words, variants: [...variantsByKey.values()] };
 }

@@ -110,7 +110,11 @@ function listTypos(index: SearchIndex, word: string, stem: string, maxDistance: 
     ({ entry }) => ({ termId: entry.termId, correction: entry.text + ending, distance: 1.3 }),
   );
 
-  const readings = [...wordMatches, ...stemMatches].map(({ termId, correction, distance }): Reading => {
+  // A changed first letter is believed only as the sole difference from a known word.
+  const matches = [...wordMatches, ...stemMatches].filter(
+    ({ correction, distance }) => distance <= 1 || correction[0] === word[0],
+  );
+  const readings = matches.map(({ termId, correction, distance }): Reading => {
     const { typo, secondTypo } = READING_WEIGHTS;
     const weight = (typo - (typo - secondTypo) * (distance - 1)) * (correction[0] === word[0] ? 1 : 0.9);
     return { kind: 'typo', termIds: [termId], weight: weighGuess(index, termId, weight), correction };

@@ -1,5 +1,7 @@
-import type { Vocabulary } from '../indexing/Vocabulary';
+import { STOP_TERM_ID, type Vocabulary } from '../indexing/Vocabulary';
 import { foldText } from '../text/foldText';
+import { stemWord } from '../text/stemWord';
+import { NEGATION_STEM, STOP_WORDS } from '../text/stopWords';
 import { isCitationKeyword } from './parseCitationQuery';
 
 const MAX_QUERY_LENGTH = 200;
@@ -23,7 +25,19 @@ function replaceLetters(text: string, letters: Map<string, string>): string {
 
 export interface NormalizedQuery {
   text: string;
-  isLayoutCorrected: boolean;
+  /** True when the layout or the spelling was changed, beyond case and look-alike letters. */
+  isCorrected: boolean;
+}
+
+/** Joins two neighbors that spell one known word: «евро протокол», «штраф стоянка». */
+function joinSplitWords(vocabulary: Vocabulary, text: string): string {
+  return text.replace(/([а-я]+)[ -](?=([а-я]{3,}))/g, (match, head: string, tail: string) => {
+    if (STOP_WORDS.has(head) || stemWord(head) === NEGATION_STEM) return match;
+    const termId = vocabulary.findTermId(head + tail);
+    const isNewTerm =
+      termId !== undefined && termId !== STOP_TERM_ID && termId !== vocabulary.findTermId(head);
+    return isNewTerm && !STOP_WORDS.has(tail) ? head : match;
+  });
 }
 
 /** Folds `query` and rewrites in Cyrillic what was typed in the Latin layout or with Latin look-alike letters. */
@@ -35,7 +49,7 @@ export function normalizeQuery(vocabulary: Vocabulary, query: string): Normalize
   const isKnown = (word: string) => isCitationKeyword(word) || vocabulary.findTermId(word) !== undefined;
 
   let isLayoutCorrected = false;
-  const text = foldedQuery.replace(KEY_RUN_PATTERN, (run) => {
+  const cyrillicQuery = foldedQuery.replace(KEY_RUN_PATTERN, (run) => {
     if (!/[a-zë]/.test(run)) return run;
     if (/[а-я]/.test(run)) return replaceLetters(run, LOOKALIKE_LETTERS);
 
@@ -56,5 +70,8 @@ export function normalizeQuery(vocabulary: Vocabulary, query: string): Normalize
     isLayoutCorrected = true;
     return knownRetyping || retypedRun;
   });
-  return { text, isLayoutCorrected };
+  // «вьезд» and «подьем» have the soft sign in place of the hard one.
+  const spelledQuery = cyrillicQuery.replace(/(^| )(в|с|об|от|под|раз|пред)ь(?=[ея])/g, '$1$2ъ');
+  const text = joinSplitWords(vocabulary, spelledQuery);
+  return { text, isCorrected: isLayoutCorrected || text !== cyrillicQuery };
 }

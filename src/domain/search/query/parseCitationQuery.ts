@@ -49,6 +49,10 @@ function getKeywordRole(word: string): KeywordRole | undefined {
   return KEYWORD_PATTERNS.find(([, pattern]) => pattern.test(word))?.[0];
 }
 
+function getScope(role?: KeywordRole): CitationScope | undefined {
+  return role === 'part' || role === 'note' || role === 'filler' ? undefined : role;
+}
+
 export function isCitationKeyword(word: string): boolean {
   return getKeywordRole(word) !== undefined;
 }
@@ -78,12 +82,12 @@ function scanTokens(text: string): Token[] {
   });
 }
 
-/** Finds the number of the part: after its keyword («ч. 4»), or else before it («4 часть ст. 12.15»). */
+/** Finds the number of the part or note: after its keyword («ч. 4»), or else before it («4 часть ст. 12.15»). */
 function findPartToken(tokens: Token[]): Token | undefined {
   const numberCount = tokens.filter((token) => token.number).length;
   if (numberCount < 2) return undefined;
 
-  let keywordIndex = tokens.findIndex((token) => token.role === 'part');
+  let keywordIndex = tokens.findIndex((token) => token.role === 'part' || token.role === 'note');
   if (keywordIndex < 0 && tokens.some(({ role }) => role === 'article' || role === 'admin')) {
     keywordIndex = tokens.findIndex((token) => token.role === 'item');
   }
@@ -98,7 +102,7 @@ function findPartToken(tokens: Token[]): Token | undefined {
 
 /** Finds the tokens of the main number. Its segments may be separated by spaces: «статья 20 25». */
 function findNumberTokens(tokens: Token[]): Token[] {
-  const isScopeKeyword = (token?: Token) => token?.role !== undefined && token.role !== 'filler';
+  const isScopeKeyword = (token?: Token) => getScope(token?.role) !== undefined;
   const hasOtherWords = tokens.some((token) => !token.role && !token.number);
   const criteria = [
     (index: number) => tokens[index - 1]?.role === 'article' || tokens[index - 1]?.role === 'item',
@@ -129,19 +133,14 @@ export function parseCitationQuery(text: string): CitationQuery | undefined {
   if (!lastToken) return undefined;
 
   const roles = new Set(tokens.map((token) => token.role));
-  const scope = KEYWORD_PATTERNS.map(([role]) => role).find(
-    (role): role is CitationScope =>
-      roles.has(role) && role !== 'part' && role !== 'note' && role !== 'filler',
-  );
+  const scope = getScope(KEYWORD_PATTERNS.find(([role]) => roles.has(role))?.[0]);
   const otherTokens = tokens.filter((token) => !token.role && !numberTokens.includes(token));
-  // The number after «прим.» is the label of the note.
-  const noteToken = roles.has('note') ? otherTokens.find((token) => token.number) : undefined;
   return {
     number: numberTokens.map((token) => token.number).join('.'),
     isComplete: lastToken.text.endsWith('.') || lastToken !== allTokens[allTokens.length - 1],
-    partLabel: (partToken ?? noteToken)?.number,
+    partLabel: partToken?.number,
     isNote: roles.has('note'),
     scope,
-    remainder: otherTokens.flatMap((token) => (token === noteToken ? [] : [token.text])).join(' '),
+    remainder: otherTokens.map((token) => token.text).join(' '),
   };
 }

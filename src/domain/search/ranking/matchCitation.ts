@@ -43,7 +43,9 @@ function getNumberTier(document: SearchDocument, citation: CitationQuery): numbe
   }
   if (citation.partLabel !== undefined) {
     // «264 прим. 1» is how 264.1 is read aloud.
-    return number === `${citation.number}.${citation.partLabel}` ? TIERS.segmentPrefix : undefined;
+    return citation.isNote && number === `${citation.number}.${citation.partLabel}`
+      ? TIERS.runTogether
+      : undefined;
   }
   if (!isRequestedUnit) return undefined;
 

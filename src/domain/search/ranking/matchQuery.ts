@@ -6,9 +6,10 @@ import type { ExpandedQuery, Variant } from '../query/expandQuery';
 export const FIELD_WEIGHTS: Record<FieldKind, number> = {
   title: 1,
   searchTerm: 1,
-  inherited: 0.92,
-  context: 0.7,
-  summary: 0.6,
+  inheritedByFirst: 0.98,
+  inherited: 0.9,
+  context: 1,
+  summary: 0.67,
   text: 0.5,
 };
 
@@ -18,6 +19,8 @@ export interface WordMatches {
   documentStrengths: Float32Array;
   /** By index of a phrase field. */
   phraseStrengths: Float32Array;
+  /** By document index. */
+  contextStrengths: Float32Array;
   /** By document index: the position of the strongest match in its summary or text, or 0. */
   bodyPositions: Int32Array;
   /** By document index: the index of the variant that gave the strength. */
@@ -48,7 +51,7 @@ function recordVariant(
   const { tokenStrengths, phraseIndexes, documentIndexes } = matches;
 
   for (let matchedIndex = wordIndex; matchedIndex < wordIndex + wordCount; matchedIndex += 1) {
-    const { documentStrengths, phraseStrengths, bodyPositions, variantIndexes } =
+    const { documentStrengths, phraseStrengths, contextStrengths, bodyPositions, variantIndexes } =
       matches.words[matchedIndex]!;
     const isRequired = query.words[matchedIndex]!.role === 'required';
     let previousFieldIndex = -1;
@@ -67,7 +70,11 @@ function recordVariant(
       previousFieldIndex = fieldIndex;
 
       const { kind, documentIndex } = fields[fieldIndex]!;
-      if (kind !== 'context') {
+      if (kind === 'context') {
+        // Only the typed word names a kind: «запрещён» is not a request for «запрещающий знак».
+        if (weight === 1) contextStrengths[documentIndex] = weight;
+        else continue;
+      } else {
         if (isRequired) documentIndexes.add(documentIndex);
         if (position >= phraseTokenCount && bodyPositions[documentIndex] === 0) {
           bodyPositions[documentIndex] = position;
@@ -89,6 +96,7 @@ export function matchQuery(index: SearchIndex, query: ExpandedQuery): QueryMatch
     words: query.words.map(() => ({
       documentStrengths: new Float32Array(documentCount),
       phraseStrengths: new Float32Array(index.phraseFieldCount),
+      contextStrengths: new Float32Array(documentCount),
       bodyPositions: new Int32Array(documentCount),
       variantIndexes: new Int32Array(documentCount),
     })),

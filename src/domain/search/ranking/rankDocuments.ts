@@ -70,7 +70,7 @@ function searchCitation(index: SearchIndex, text: string, { isCandidate, isStric
 
 /** Ranks the candidates that match `query` by number, by speed or by text. */
 export function rankDocuments(index: SearchIndex, query: string, options: RankingOptions): Ranking {
-  const { text, isLayoutCorrected } = normalizeQuery(index.vocabulary, query);
+  const { text, isCorrected } = normalizeQuery(index.vocabulary, query);
   const citationSearch = searchCitation(index, text, options);
   const textSearch = citationSearch?.textSearch ?? searchText(index, text, options.isStrict);
   const pinnedScores = citationSearch?.pinnedScores ?? new Map<number, number>();
@@ -108,6 +108,6 @@ export function rankDocuments(index: SearchIndex, query: string, options: Rankin
   documents.sort((left, right) => right.score - left.score || left.documentIndex - right.documentIndex);
 
   const correctedText = documents[0] ? correctSpelling(text, textSearch, documents[0].documentIndex) : text;
-  const correctedQuery = isLayoutCorrected || correctedText !== text ? correctedText.trim() : undefined;
+  const correctedQuery = isCorrected || correctedText !== text ? correctedText.trim() : undefined;
   return { documents, textSearch, citation: citationSearch?.citation, speedMatch, correctedQuery };
 }

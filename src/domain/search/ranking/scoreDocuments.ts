@@ -4,6 +4,7 @@ import type { ExpandedQuery, QueryWord } from '../query/expandQuery';
 import { parseWordList } from '../text/foldText';
 import { stemWord } from '../text/stemWord';
 import { NEGATION_STEM, OPTIONAL_STEMS } from '../text/stopWords';
+import { findQuotes } from './findQuotes';
 import { FIELD_WEIGHTS, type QueryMatches } from './matchQuery';
 import { getPriors } from './priors';
 
@@ -18,13 +19,25 @@ export interface TextScore {
 
 export const SCORE_WEIGHTS = {
   documentMatch: 1,
-  bestPhrase: 0.8,
-  secondPhrase: 0.15,
+  bestPhrase: 0.65,
+  secondPhrase: 0.3,
   focus: 0.35,
   focusSaturation: 2,
   partialPhrase: 0.35,
-  quote: 0.22,
-  optionalWord: 0.9,
+  exactPhrase: 0.3,
+  exactTitle: 0.4,
+  polarityFactor: 0.75,
+  variantFactor: 0.93,
+  maxIdf: 6,
+  inheritedFocus: 0.3,
+  focusPartial: 0.5,
+  queryPower: 1,
+  tokenPower: 0.5,
+  exactPower: 6,
+
+  quote: 0.15,
+  verbatim: 0.35,
+  optionalWord: 1.4,
   negationWord: 1.8,
   unmatchedWord: 2,
   nonKeywordFactor: 0.7,
@@ -36,7 +49,6 @@ export const SCORE_WEIGHTS = {
 const QUALIFIER_STEMS = new Set(
   parseWordList('повторный судимость москва иностранный выпуск конец кроме').map(stemWord),
 );
-const MAX_QUOTE_GAIN = 6;
 
 function weighWord(index: SearchIndex, word: QueryWord, documentStrengths: Float32Array): number {
   if (word.role === 'optional') return SCORE_WEIGHTS.optionalWord;
@@ -53,7 +65,8 @@ function weighWord(index: SearchIndex, word: QueryWord, documentStrengths: Float
   if (frequency === 0) return SCORE_WEIGHTS.unmatchedWord;
   const idf = Math.log(index.documents.length / (frequency + 2)) + SCORE_WEIGHTS.idfOffset;
   return (
-    Math.max(idf, SCORE_WEIGHTS.optionalWord) * Math.min(1, maxStrength / SCORE_WEIGHTS.nonKeywordFactor)
+    Math.min(SCORE_WEIGHTS.maxIdf, Math.max(idf, SCORE_WEIGHTS.optionalWord)) *
+    Math.min(1, maxStrength / SCORE_WEIGHTS.nonKeywordFactor)
   );
 }
 
@@ -69,10 +82,16 @@ interface PhraseScores {
   best: Float32Array;
   second: Float32Array;
   focus: Float32Array;
+  exact: Float32Array;
 }
 
 /** Scores each matched phrase by how much of the query it covers and how much of it the query covers. */
-function scorePhrases(index: SearchIndex, matches: QueryMatches, wordShares: number[]): PhraseScores {
+function scorePhrases(
+  index: SearchIndex,
+  query: ExpandedQuery,
+  matches: QueryMatches,
+  wordShares: number[],
+): PhraseScores {
   const documentCount = index.documents.length;
   const best = new Float32Array(documentCount);
   const second = new Float32Array(documentCount);
@@ -81,46 +100,50 @@ function scorePhrases(index: SearchIndex, matches: QueryMatches, wordShares: num
   const { fields, termIds } = index.stream;
   const { tokenStrengths } = matches;
   const phraseStrengths = matches.words.map((word) => word.phraseStrengths);
+  const contextStrengths = matches.words.map((word) => word.contextStrengths);
   const { partialPhrase } = SCORE_WEIGHTS;
+  const exact = new Float32Array(documentCount);
+  const negationTermId = index.vocabulary.stems.termIds.get(NEGATION_STEM);
+  const negationStrengths = phraseStrengths[query.words.findIndex(({ role }) => role === 'negation')];
 
   matches.phraseIndexes.forEach((fieldIndex) => {
     const { kind, documentIndex, start, end } = fields[fieldIndex]!;
     let queryCoverage = 0;
     for (let wordIndex = 0; wordIndex < wordShares.length; wordIndex += 1) {
-      queryCoverage += wordShares[wordIndex]! * phraseStrengths[wordIndex]![fieldIndex]!;
+      queryCoverage +=
+        wordShares[wordIndex]! *
+        (phraseStrengths[wordIndex]![fieldIndex]! || contextStrengths[wordIndex]![documentIndex]!);
     }
 
     let matchedWeight = 0;
     let totalWeight = 0;
+    let isOpposite = negationStrengths?.[fieldIndex] === 0;
     for (let position = start; position < end; position += 1) {
       const termId = termIds[position]!;
       const termWeight = (termWeights[termId] ||= weighTerm(index, termId));
-      matchedWeight += termWeight * tokenStrengths[position]!;
+      matchedWeight += termWeight * tokenStrengths[position]! ** SCORE_WEIGHTS.tokenPower;
       totalWeight += termWeight;
+      if (termId === negationTermId && tokenStrengths[position] === 0) isOpposite = true;
     }
     const phraseCoverage = matchedWeight / totalWeight;
+    if (isOpposite) queryCoverage *= SCORE_WEIGHTS.polarityFactor;
+    queryCoverage **= SCORE_WEIGHTS.queryPower;
+    const exactWeight = kind === 'title' ? SCORE_WEIGHTS.exactTitle : SCORE_WEIGHTS.exactPhrase;
+    exact[documentIndex] = Math.max(
+      exact[documentIndex]!,
+      exactWeight * (FIELD_WEIGHTS[kind] * queryCoverage * phraseCoverage) ** SCORE_WEIGHTS.exactPower,
+    );
     const score =
       FIELD_WEIGHTS[kind] * queryCoverage * (partialPhrase + (1 - partialPhrase) * phraseCoverage ** 2);
 
     second[documentIndex] = Math.max(second[documentIndex]!, Math.min(score, best[documentIndex]!));
     best[documentIndex] = Math.max(score, best[documentIndex]!);
-    focus[documentIndex]! += kind === 'inherited' ? queryCoverage ** 2 / 3 : queryCoverage ** 2;
+    focus[documentIndex]! +=
+      (kind === 'inherited' || kind === 'inheritedByFirst' ? SCORE_WEIGHTS.inheritedFocus : 1) *
+      queryCoverage ** 2 *
+      (SCORE_WEIGHTS.focusPartial + (1 - SCORE_WEIGHTS.focusPartial) * phraseCoverage);
   });
-  return { best, second, focus };
-}
-
-/** Finds the documents that have all words of the query in a row, with the first such position in each. */
-function findQuotes({ stream, postings }: SearchIndex, words: QueryWord[]): Map<number, number> {
-  const quotePositions = new Map<number, number>();
-  const readings = words.map((word) => word.readings.find(({ kind }) => kind !== 'related'));
-  if (words.length < 2 || !readings.every((reading) => reading !== undefined)) return quotePositions;
-
-  const termIds = readings.flatMap((reading) => reading.termIds);
-  for (const position of Array.from(findSequence(stream, postings, termIds))) {
-    const { kind, documentIndex } = stream.fields[stream.fieldIndexes[position]!]!;
-    if (kind !== 'context' && !quotePositions.has(documentIndex)) quotePositions.set(documentIndex, position);
-  }
-  return quotePositions;
+  return { best, second, focus, exact };
 }
 
 /** Finds the documents whose title has a qualifier that the query does not name. */
@@ -161,11 +184,8 @@ export function scoreDocuments(
   );
   const totalRequiredWeight = sumWeights(requiredWeights);
 
-  const phrases = scorePhrases(index, matches, wordShares);
-  const quotePositions = findQuotes(index, query.words);
-  // A long quotation that few documents share identifies its source.
-  const quoteScore =
-    (SCORE_WEIGHTS.quote * Math.min(query.words.length - 1, MAX_QUOTE_GAIN)) / Math.sqrt(quotePositions.size);
+  const phrases = scorePhrases(index, query, matches, wordShares);
+  const quotes = findQuotes(index, query);
   const specialCases = findUnrequestedSpecialCases(index, matches);
   const priors = getPriors(cueText);
   const documentStrengths = matches.words.map((word) => word.documentStrengths);
@@ -181,19 +201,24 @@ export function scoreDocuments(
     }
 
     const focus = phrases.focus[documentIndex]!;
-    const quotePosition = quotePositions.get(documentIndex);
+    const quote = quotes.get(documentIndex);
     const relevance =
       SCORE_WEIGHTS.documentMatch * documentMatch +
       SCORE_WEIGHTS.bestPhrase * phrases.best[documentIndex]! +
+      phrases.exact[documentIndex]! +
       SCORE_WEIGHTS.secondPhrase * phrases.second[documentIndex]! +
       (SCORE_WEIGHTS.focus * focus) / (focus + SCORE_WEIGHTS.focusSaturation) +
-      (quotePosition === undefined ? 0 : quoteScore);
+      (quote ? SCORE_WEIGHTS.quote * quote.rarityByStems + SCORE_WEIGHTS.verbatim * quote.verbatim : 0);
     const qualifierFactor = specialCases.has(documentIndex) ? SCORE_WEIGHTS.missingQualifierFactor : 1;
     scores.push({
       documentIndex,
-      score: relevance * qualifierFactor * priors[index.documents[documentIndex]!.kind],
+      score:
+        relevance *
+        qualifierFactor *
+        (index.documents[documentIndex]!.isVariant ? SCORE_WEIGHTS.variantFactor : 1) *
+        priors[index.documents[documentIndex]!.kind],
       coverage: matchedRequiredWeight / totalRequiredWeight,
-      quotePosition,
+      quotePosition: quote?.position,
     });
   });
   return scores;

@@ -52,6 +52,7 @@ export function correctSpelling(text: string, { query, matches }: TextSearch, do
 export function searchText(index: SearchIndex, text: string, isStrict: boolean): TextSearch {
   const { words, variants } = expandQuery(index, text);
   const query = {
+    text,
     words,
     variants: variants.filter(({ reading }) => !isStrict || reading.kind !== 'related'),
   };

@@ -38,7 +38,7 @@ export function createSnippet(
     // A provision that matched by a search term needs no snippet: its title says the same in other words.
     const isShown = isAct
       ? phraseStrengths[index.titleFieldIndexes[documentIndex]!]! > 0
-      : documentStrengths[documentIndex]! > FIELD_WEIGHTS.context;
+      : documentStrengths[documentIndex]! > FIELD_WEIGHTS.summary + 0.01;
     if (isShown || bodyPositions[documentIndex] === 0) return;
     position = bodyPositions[documentIndex]!;
     maxWeight = weight;

@@ -13,7 +13,9 @@ const MAX_PROCEDURAL_HITS_PER_ARTICLE = 2;
 export const CUTOFFS = {
   /** A hit that lacks some words must have this share of them and this share of the best score. */
   partialCoverage: 0.3,
-  partialScore: 0.7,
+  partialScore: 0.6,
+  /** Outside the acts, a hit must have this share of the best score of its group. */
+  groupScore: 0.4,
   /** A provision with this share of the best topic's score is shown before the topics. */
   provisionScore: 0.5,
 };
@@ -48,6 +50,12 @@ export function groupDocuments(documents: RankedDocument[]): RankedGroup[] {
     const { kind, pageId } = hit.document;
     const hits = hitsByKind.get(GROUP_KINDS[kind]) ?? [];
     if (hits.length === MAX_GROUP_SIZE) continue;
+    if (
+      GROUP_KINDS[kind] !== 'act' &&
+      !hit.isPinned &&
+      hit.score < (hits[0]?.score ?? 0) * CUTOFFS.groupScore
+    )
+      continue;
     if (kind === 'procedure' && !hit.isPinned) {
       const articleHits = hits.filter(({ document }) => document.pageId === pageId);
       if (articleHits.length >= MAX_PROCEDURAL_HITS_PER_ARTICLE) continue;

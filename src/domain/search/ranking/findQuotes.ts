@@ -1,0 +1,66 @@
+import type { SearchIndex } from '../buildSearchIndex';
+import { findSequence } from '../indexing/postings';
+import type { ExpandedQuery } from '../query/expandQuery';
+import { foldText, splitWords } from '../text/foldText';
+
+/** A place where a document has all words of the query in a row. */
+export interface Quote {
+  position: number;
+  /** Grows with the length of the query, and falls with the number of documents that quote it. */
+  rarityByStems: number;
+  /** The same for a quote with the typed word forms and stop words. 0 for any other quote. */
+  verbatim: number;
+}
+
+const MAX_COUNTED_WORDS = 7;
+/** Shorter phrases recur in legal texts by chance. */
+const MIN_VERBATIM_WORD_COUNT = 4;
+/** A phrase that occurs more often identifies no document, so its wording is not compared. */
+const MAX_VERBATIM_CANDIDATE_COUNT = 100;
+
+function joinWords(foldedText: string): string {
+  return splitWords(foldedText).filter(Boolean).join(' ');
+}
+
+export function findQuotes({ stream, postings }: SearchIndex, query: ExpandedQuery): Map<number, Quote> {
+  const readings = query.words.map((word) => word.readings.find(({ kind }) => kind !== 'related'));
+  if (readings.length < 2 || !readings.every((reading) => reading !== undefined)) return new Map();
+
+  const termIds = readings.flatMap((reading) => reading.termIds);
+  const positions = Array.from(findSequence(stream, postings, termIds));
+  const typedWords = joinWords(query.text);
+  const typedWordCount = typedWords.split(' ').length;
+  const comparesWording =
+    typedWordCount >= MIN_VERBATIM_WORD_COUNT && positions.length <= MAX_VERBATIM_CANDIDATE_COUNT;
+
+  const stemPositions = new Map<number, number>();
+  const verbatimPositions = new Map<number, number>();
+  for (const position of positions) {
+    const { kind, documentIndex, text } = stream.fields[stream.fieldIndexes[position]!]!;
+    if (kind === 'context') continue;
+    if (!stemPositions.has(documentIndex)) stemPositions.set(documentIndex, position);
+    if (!comparesWording) continue;
+
+    const offset = stream.offsets[position]!;
+    const passage = text.slice(Math.max(0, offset - typedWords.length), offset + typedWords.length * 2);
+    if (joinWords(foldText(passage)).includes(typedWords)) verbatimPositions.set(documentIndex, position);
+  }
+
+  const rarityByStems = (Math.min(readings.length, MAX_COUNTED_WORDS) - 1) / Math.sqrt(stemPositions.size);
+  const verbatim =
+    (Math.min(typedWordCount, MAX_COUNTED_WORDS) - MIN_VERBATIM_WORD_COUNT + 2) /
+    Math.sqrt(verbatimPositions.size);
+  return new Map(
+    [...stemPositions].map(([documentIndex, position]) => {
+      const verbatimPosition = verbatimPositions.get(documentIndex);
+      return [
+        documentIndex,
+        {
+          position: verbatimPosition ?? position,
+          rarityByStems,
+          verbatim: verbatimPosition === undefined ? 0 : verbatim,
+        },
+      ];
+    }),
+  );
+}
