@@ -1,6 +1,6 @@
-/* eslint-disable @typescript-eslint/no-require-imports -- require() inside a getter defers a file until its first use */
 import type { Content } from '../types/content';
 
+/** `require` inside a getter defers each file until its first use. */
 export const bundledContent: Content = {
   get meta() {
     return require('./generated/meta.json');

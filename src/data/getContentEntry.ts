@@ -9,7 +9,7 @@ const RULE_ACT_NAMES: Record<string, string> = {
   admission: 'Основных положений по допуску ТС',
   fault: 'Перечня неисправностей',
 };
-const RULE_BADGE_DETAILS: Record<string, string> = { admission: 'допуск', fault: 'перечень' };
+const RULE_BADGE_DETAILS: Record<string, string> = { admission: 'допуск', fault: 'неиспр.' };
 
 function describeArticle(article: Article): ContentEntry {
   const [firstPart, ...otherParts] = article.parts;

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useCatalog } from '../contexts/CatalogContext';
 import { createTextFinder, MIN_FIND_LENGTH } from '../domain/reader/createTextFinder';
@@ -33,7 +33,7 @@ export function useActReader({ id, anchorId }: ContentRouteParams) {
   const currentMatchIndex = Math.min(matchIndex, matchTargets.length - 1);
   const matchTarget = matchTargets[currentMatchIndex];
 
-  const closeFind = useCallback(() => setQuery(undefined), []);
+  const closeFind = () => setQuery(undefined);
   useBackButton(query !== undefined, closeFind);
 
   function changeQuery(nextQuery: string) {

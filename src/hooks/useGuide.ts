@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import { useCatalog } from '../contexts/CatalogContext';
 import { useServices } from '../contexts/ServicesContext';
@@ -27,10 +27,7 @@ export function useGuide(id: string) {
   const [isSpeedSubmitted, setIsSpeedSubmitted] = useState(false);
   const progress = followGuide(guide, answers);
   useRecordVisit(id);
-  useBackButton(
-    answers.length > 0,
-    useCallback(() => setAnswers((currentAnswers) => currentAnswers.slice(0, -1)), []),
-  );
+  useBackButton(answers.length > 0, () => setAnswers(answers.slice(0, -1)));
 
   function addAnswer(answer: GuideAnswer) {
     haptics.playFeedback('selection');

@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import { useCatalog } from '../contexts/CatalogContext';
 import { useFavorites } from '../contexts/FavoritesContext';
 import { useStorage } from '../contexts/StorageContext';
@@ -21,12 +19,8 @@ export function useHome() {
   const search = useSearch();
   const contentAgeDays = countDaysBetween(meta.publishedAt, useToday());
 
-  const { changeQuery } = search;
   const isSearching = search.query !== '';
-  useBackButton(
-    isSearching,
-    useCallback(() => changeQuery(''), [changeQuery]),
-  );
+  useBackButton(isSearching, () => search.changeQuery(''));
 
   const favoriteCount = favorites.status === 'ready' ? favorites.value.length : 0;
   const sectionCount = formatCount(meta.home.ruleSectionCount, ['раздел', 'раздела', 'разделов']);

@@ -5,7 +5,7 @@ import { useToast } from '../contexts/ToastContext';
 const OFFLINE_MESSAGES = {
   official: 'Нет соединения. Выше — сохранённый официальный текст',
   summary: 'Нет соединения. Выше — сохранённое изложение',
-  list: 'Нет соединения. Источник откроется, когда появится сеть',
+  list: 'Нет соединения. Чтобы открыть источник, нужна сеть',
 };
 
 export function useOpenSource(shownText: keyof typeof OFFLINE_MESSAGES): (url: string) => Promise<void> {

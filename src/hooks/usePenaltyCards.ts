@@ -1,5 +1,6 @@
 import { useCatalog } from '../contexts/CatalogContext';
 import { getContentEntry } from '../data/getContentEntry';
+import { TRAFFIC_CHAPTER } from '../domain/fines/fineTable';
 import { getLowestFine, narrowSanctions } from '../domain/fines/sanctions';
 import type { GuideResultNode } from '../types/guidance';
 import type { PenaltyCardModel } from '../types/views';
@@ -26,7 +27,7 @@ export function usePenaltyCards() {
       part,
       citation,
       sanctions,
-      isCriminal: article.code === 'criminal',
+      isTrafficOffence: article.chapter === TRAFFIC_CHAPTER,
       discountPercent: rulesetParams.discountPercent,
       copyPart: () => copyText([citation, part.summary, formatSanctions(sanctions)].join('\n')),
       openCalculator:

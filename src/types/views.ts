@@ -50,7 +50,8 @@ export interface PenaltyCardModel {
   citation: string;
   /** The part's sanctions, or those left after a guide's answers. */
   sanctions: Sanction[];
-  isCriminal: boolean;
+  /** True in chapter 12, where the absence of removal and detention is worth stating. */
+  isTrafficOffence: boolean;
   discountPercent: number;
   copyPart: () => void;
   /** Absent when there is no fine to calculate. */

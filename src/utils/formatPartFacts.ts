@@ -23,8 +23,14 @@ export function formatLimitation(periods: LimitationPeriod[]): string {
     .join(', ');
 }
 
-export function formatMeasures({ removal, detention }: Part): string {
-  if (removal && detention) return 'Отстранение, задержание ТС';
-  if (removal) return 'Отстранение';
-  return detention ? 'Задержание ТС' : 'Без отстранения и задержания ТС';
+/** Removal from driving and vehicle detention. A note may allow either under a condition. */
+export function describeMeasures({ removal, detention, measuresNote }: Part): {
+  label: string;
+  value: string;
+} {
+  if (removal && detention) return { label: 'Меры', value: 'Отстранение, задержание ТС' };
+  if (removal || detention) return { label: 'Меры', value: removal ? 'Отстранение' : 'Задержание ТС' };
+  return measuresNote
+    ? { label: 'Меры', value: 'По обстоятельствам' }
+    : { label: 'Отстранение, задержание', value: 'Нет' };
 }

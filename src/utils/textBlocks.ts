@@ -9,7 +9,16 @@ export interface TextSpan {
 
 const CELL_SEPARATOR = ' | ';
 const LIST_MARKER = '- ';
+const SANCTION_PATTERN = /^(влеч[её]т|влекут|наказыва)/;
 const FOOTNOTE_PATTERN = /^<[*\d()]+>/;
+
+/** Acts print a list with no markers: lowercase lines after a colon. A line such as «а) …» has its own marker. */
+function isUnmarkedListItem(line: string, previousBlock: TextBlock | undefined): boolean {
+  const continuesList =
+    previousBlock?.type === 'listItem' ||
+    (previousBlock?.type === 'paragraph' && previousBlock.text.endsWith(':'));
+  return continuesList && /^[а-яё](?!\S*\) )/.test(line) && !SANCTION_PATTERN.test(line);
+}
 
 /** Splits a summary or an official text, one paragraph a line, into blocks. */
 export function parseTextBlocks(text: string): TextBlock[] {
@@ -22,6 +31,8 @@ export function parseTextBlocks(text: string): TextBlock[] {
       else blocks.push({ type: 'table', rows: [cells] });
     } else if (line.startsWith(LIST_MARKER)) {
       blocks.push({ type: 'listItem', text: line.slice(LIST_MARKER.length) });
+    } else if (isUnmarkedListItem(line, lastBlock)) {
+      blocks.push({ type: 'listItem', text: line });
     } else if (line.trim() !== '') {
       blocks.push({ type: FOOTNOTE_PATTERN.test(line) ? 'footnote' : 'paragraph', text: line });
     }

@@ -11,13 +11,17 @@ interface DateTimelineProps {
   /** In date order. */
   lines: DateLine[];
   today: string;
+  /** By default a date in the current year is shown without it. */
+  isYearAlwaysShown?: boolean;
   links: ContentLinks;
 }
 
-export function DateTimeline({ lines, today, links }: DateTimelineProps) {
+export function DateTimeline({ lines, today, isYearAlwaysShown, links }: DateTimelineProps) {
   const nextLine = lines.find(({ date }) => date >= today);
   const formatDate = (date: string) =>
-    date.slice(0, 4) === today.slice(0, 4) ? formatDayAndMonth(date) : formatLongDate(date);
+    !isYearAlwaysShown && date.slice(0, 4) === today.slice(0, 4)
+      ? formatDayAndMonth(date)
+      : formatLongDate(date);
 
   return (
     <View className="gap-4">

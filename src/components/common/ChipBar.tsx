@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Chip } from './Chip';
@@ -19,19 +19,16 @@ const PREVIOUS_CHIP_VISIBLE_WIDTH = 64;
 /** One scrolling row of chips, which keeps the selected chip in view. */
 export function ChipBar<Value extends string>({ options, selectedValue, onSelect }: ChipBarProps<Value>) {
   const scrollRef = useRef<ScrollView>(null);
-  const offsetsByValue = useRef(new Map<Value | undefined, number>());
+  const [offsetsByValue, setOffsetsByValue] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = selectedValue === undefined ? 0 : (offsetsByValue[selectedValue] ?? 0);
 
-  function scrollToChip(value: Value | undefined) {
-    const offset = offsetsByValue.current.get(value) ?? 0;
-    scrollRef.current?.scrollTo({ x: Math.max(0, offset - PREVIOUS_CHIP_VISIBLE_WIDTH) });
-  }
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - PREVIOUS_CHIP_VISIBLE_WIDTH) });
+  }, [selectedOffset]);
 
   function recordOffset(value: Value, offset: number) {
-    offsetsByValue.current.set(value, offset);
-    if (value === selectedValue) scrollToChip(value);
+    setOffsetsByValue((offsets) => ({ ...offsets, [value]: offset }));
   }
-
-  useEffect(() => scrollToChip(selectedValue), [selectedValue]);
 
   return (
     <View>

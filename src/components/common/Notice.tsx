@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { bindShortWords } from '../../utils/bindShortWords';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -22,7 +23,7 @@ export function Notice({ tone = 'info', text, children }: NoticeProps) {
     <View className={`flex-row gap-2.5 rounded-card p-3 ${className}`}>
       <Icon name={icon} size={20} color={color} />
       <View className="flex-1 gap-1.5">
-        {text && <AppText size="label">{text}</AppText>}
+        {text && <AppText size="label">{bindShortWords(text)}</AppText>}
         {children}
       </View>
     </View>

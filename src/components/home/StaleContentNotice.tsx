@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
 import { DAY_FORMS, formatCount } from '../../utils/formatNumbers';
-import { Chip } from '../common/Chip';
 import { Notice } from '../common/Notice';
+import { TextButton } from '../common/TextButton';
 
 export function StaleContentNotice({
   ageDays,
@@ -14,8 +14,8 @@ export function StaleContentNotice({
   const text = `База не обновлялась ${formatCount(ageDays, DAY_FORMS)}: закон мог измениться. Обновите приложение или сверьтесь с источниками.`;
   return (
     <Notice tone="warning" text={text}>
-      <View className="items-start">
-        <Chip icon="open-in-new" label="Источники" onPress={onOpenSources} />
+      <View className="-my-2 items-start">
+        <TextButton icon="bookshelf" label="Источники" onPress={onOpenSources} />
       </View>
     </Notice>
   );

@@ -3,14 +3,14 @@ import { View } from 'react-native';
 import type { ContentLinks } from '../../types/catalog';
 import type { Part } from '../../types/provisions';
 import { formatPercent } from '../../utils/formatNumbers';
-import { formatLimitation, formatMeasures, JURISDICTION_NAMES } from '../../utils/formatPartFacts';
+import { describeMeasures, formatLimitation, JURISDICTION_NAMES } from '../../utils/formatPartFacts';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { LinkedText } from '../provisions/LinkedText';
 
 interface PartFactsProps {
   part: Part;
-  isCriminal: boolean;
+  isTrafficOffence: boolean;
   hasFine: boolean;
   discountPercent: number;
   links: ContentLinks;
@@ -23,7 +23,7 @@ interface Fact {
   note?: string;
 }
 
-function listFacts({ part, isCriminal, hasFine, discountPercent }: PartFactsProps): Fact[] {
+function listFacts({ part, isTrafficOffence, hasFine, discountPercent }: PartFactsProps): Fact[] {
   const facts: Fact[] = [];
   if (part.jurisdiction) {
     const value = JURISDICTION_NAMES[part.jurisdiction];
@@ -35,9 +35,8 @@ function listFacts({ part, isCriminal, hasFine, discountPercent }: PartFactsProp
     const value = part.discountExcluded ? 'Не применяется' : 'Применяется';
     facts.push({ icon: 'sale-outline', label, value, note: part.discountNote });
   }
-  if (!isCriminal || part.measuresNote) {
-    const value = isCriminal ? '' : formatMeasures(part);
-    facts.push({ icon: 'tow-truck', label: 'Меры', value, note: part.measuresNote });
+  if (isTrafficOffence || part.measuresNote) {
+    facts.push({ icon: 'tow-truck', ...describeMeasures(part), note: part.measuresNote });
   }
   return facts;
 }

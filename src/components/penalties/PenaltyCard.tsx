@@ -19,7 +19,7 @@ interface PenaltyCardProps {
 }
 
 export function PenaltyCard({ heading, model, links, isEmphasized }: PenaltyCardProps) {
-  const { part, sanctions, isCriminal, discountPercent, copyPart, openCalculator } = model;
+  const { part, sanctions, isTrafficOffence, discountPercent, copyPart, openCalculator } = model;
   return (
     <Card isEmphasized={isEmphasized}>
       <View>
@@ -42,7 +42,7 @@ export function PenaltyCard({ heading, model, links, isEmphasized }: PenaltyCard
       ))}
       <PartFacts
         part={part}
-        isCriminal={isCriminal}
+        isTrafficOffence={isTrafficOffence}
         hasFine={openCalculator !== undefined}
         discountPercent={discountPercent}
         links={links}

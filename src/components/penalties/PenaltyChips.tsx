@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import type { Sanction, SanctionCondition, Subject } from '../../types/penalties';
 import { describePenalty, SUBJECT_NAMES } from '../../utils/formatPenalty';
+import { splitSharedPenalty } from '../../utils/splitSharedPenalty';
 import { AppText } from '../common/AppText';
 import { TINTED_TONES } from './tones';
 
@@ -22,13 +23,15 @@ function Connective({ text }: { text: string }) {
 
 /** One subject's penalties on a line or two, for a list row. */
 export function PenaltyChips({ sanction }: { sanction: Sanction }) {
-  const chips = sanction.alternatives.flatMap(({ penalties, condition }, alternativeIndex) =>
+  const { alternatives, sharedPenalty } = splitSharedPenalty(sanction);
+  const chips = alternatives.flatMap(({ penalties, condition }, alternativeIndex) =>
     penalties.map((penalty, penaltyIndex) => ({
       ...describePenalty(penalty),
       prefix: condition ? CONDITION_PREFIXES[condition] : '',
       conjunction: penaltyIndex > 0 ? 'и' : alternativeIndex > 0 ? 'или' : undefined,
     })),
   );
+  if (sharedPenalty) chips.push({ ...describePenalty(sharedPenalty), prefix: '', conjunction: 'и всегда' });
 
   return (
     <View className="flex-row flex-wrap items-center gap-1.5">

@@ -4,10 +4,12 @@ import { View } from 'react-native';
 import { useTextWidth } from '../../styles/useTextWidth';
 import type { Alternative, Sanction } from '../../types/penalties';
 import { CONDITION_NAMES, describePenalty, formatSubject, type PenaltyText } from '../../utils/formatPenalty';
+import { splitSharedPenalty } from '../../utils/splitSharedPenalty';
 import { AppText } from '../common/AppText';
 import { PenaltyCell } from './PenaltyCell';
 
 const CHARACTER_WIDTH = { compact: 9.8, normal: 11.8 };
+const MAX_LARGE_CELL_COUNT = 3;
 const NAME_CHARACTER_WIDTH = 7.5;
 const CELL_PADDING_WIDTH = 24;
 /** The page gutter, the card's padding and the conjunction between two cells. */
@@ -36,7 +38,8 @@ function Conjunction({ text }: { text: string }) {
 export function SanctionCells({ sanction, isCompact = false }: { sanction: Sanction; isCompact?: boolean }) {
   const availableWidth = useTextWidth() - RESERVED_WIDTH;
   const subject = formatSubject(sanction);
-  const alternatives = sanction.alternatives.map(describeAlternative);
+  const { alternatives: mainAlternatives, sharedPenalty } = splitSharedPenalty(sanction);
+  const alternatives = mainAlternatives.map(describeAlternative);
   const cells = alternatives.flat();
   const totalWidth = cells.reduce((sum, cell) => sum + estimateCellWidth(cell, isCompact), 0);
   const isSideBySide = cells.length === 2 && totalWidth <= availableWidth;
@@ -65,10 +68,23 @@ export function SanctionCells({ sanction, isCompact = false }: { sanction: Sanct
             {alternativeIndex > 0 && <Conjunction text="или" />}
             {jointCells.map((cell, index) => {
               const name = index > 0 ? `и ${cell.name.toLowerCase()}` : cell.name;
-              return <PenaltyCell key={index} {...cell} name={name} isCompact={isCompact || index > 0} />;
+              return (
+                <PenaltyCell
+                  key={index}
+                  {...cell}
+                  name={name}
+                  isCompact={isCompact || index > 0 || alternatives.length > MAX_LARGE_CELL_COUNT}
+                />
+              );
             })}
           </View>
         ))
+      )}
+      {sharedPenalty && (
+        <>
+          <Conjunction text="и при любом из них" />
+          <PenaltyCell {...describePenalty(sharedPenalty)} isCompact={isCompact} />
+        </>
       )}
     </View>
   );

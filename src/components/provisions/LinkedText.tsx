@@ -1,6 +1,7 @@
 import { Text } from 'react-native';
 
 import type { ContentLinks, TextRange } from '../../types/catalog';
+import { bindShortWords } from '../../utils/bindShortWords';
 import { splitTextSpans, type TextSpan } from '../../utils/textBlocks';
 import { AppText, type AppTextProps } from '../common/AppText';
 
@@ -22,7 +23,11 @@ function getSpanClass({ targetId, isHighlighted }: TextSpan): string {
 
 /** One paragraph with highlighted matches and, given `links`, citations that can be tapped. */
 export function LinkedText({ text, links, contextId = '', highlights = [], ...textProps }: LinkedTextProps) {
-  const spans = splitTextSpans(text, links?.findReferences(text, contextId) ?? [], highlights);
+  const spans = splitTextSpans(
+    bindShortWords(text),
+    links?.findReferences(text, contextId) ?? [],
+    highlights,
+  );
   return (
     <AppText {...textProps}>
       {spans.map((span, index) => {

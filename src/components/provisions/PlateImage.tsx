@@ -9,16 +9,10 @@ interface PlateImageProps {
   label?: string;
 }
 
-const PADDING_RATIO = 0.07;
-
 /** A sign or a drawing on a plate that is white in both themes. */
 export function PlateImage({ source, width = '100%', height, label }: PlateImageProps) {
   return (
-    <View
-      testID="image-plate"
-      className="rounded-chip bg-plate"
-      style={{ width, height, padding: height * PADDING_RATIO }}
-    >
+    <View testID="image-plate" className="rounded-chip bg-plate p-1.5" style={{ width, height }}>
       <Image
         source={source}
         recyclingKey={String(source)}

@@ -17,8 +17,8 @@ interface ClausePagerProps {
 
 export function ClausePager({ previous, next, children }: ClausePagerProps) {
   return (
-    <View className="-mr-2.5 flex-row items-start">
-      <View className="flex-1 flex-row flex-wrap gap-2">
+    <View className="-mr-2.5 flex-row flex-wrap items-start gap-x-1">
+      <View className="max-w-full grow flex-row flex-wrap gap-2">
         {previous && (
           <Chip
             icon="chevron-left"

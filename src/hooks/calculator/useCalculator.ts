@@ -53,7 +53,7 @@ export function useCalculator(params: StackParamList['Calculator']) {
     };
   const view = input ? describeCalculation(input, catalog.content.meta.rulesetParams, today) : undefined;
   const limitation =
-    part && dates.offenceDate && dateFields.isValid
+    part && dates.offenceDate && !dateFields.errors.offenceDate
       ? describeLimitation(dates.offenceDate, part.limitation)
       : [];
 

@@ -46,6 +46,7 @@ export function useCalculatorDates(today: string) {
 
   return {
     dates,
+    errors,
     isValid: Object.keys(errors).length === 0,
     getFieldProps,
     pickerProps,

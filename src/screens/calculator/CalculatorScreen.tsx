@@ -81,7 +81,7 @@ export function CalculatorScreen({ route, navigation }: ScreenProps<'Calculator'
             {...dateFields.getFieldProps('offenceDate')}
           />
           {limitation.length > 0 ? (
-            <DateTimeline lines={limitation} today={today} links={links} />
+            <DateTimeline lines={limitation} today={today} isYearAlwaysShown links={links} />
           ) : (
             <AppText size="label" tone="secondary">
               Укажите статью и дату нарушения, чтобы узнать, до какого дня можно вынести постановление.
