@@ -32,7 +32,9 @@ nodes:
         next: sober
       - label: Водитель отказался дышать в прибор
         next: medical-examination-after-refusal
-      - label: 'Другое: передал руль, выпил после ДТП или остановки'
+      - label: Водитель без сознания или тяжело травмирован
+        next: medical-examination-helpless
+      - label: 'Другое: передал руль, выпил после ДТП или остановки, велосипедист'
         next: other-case
 
   medical-examination:
@@ -63,12 +65,23 @@ nodes:
       - label: Опьянение не установлено
         next: sober
 
+  medical-examination-helpless:
+    type: choice
+    question: Чем закончилось медицинское освидетельствование?
+    options:
+      - label: Ещё не направляли
+        next: helpless-driver
+      - label: Опьянение установлено
+        next: intoxicated-history
+      - label: Опьянение не установлено
+        next: sober
+
   intoxicated-history:
     type: choice
     question: Водителя уже наказывали за опьянение или отказ?
     hint: >-
-      Наказание учитывают до истечения года после его исполнения. Если есть и наказание, и судимость,
-      выбирайте судимость.
+      Наказание учитывают со вступления постановления в силу и ещё год после его исполнения. Ч. 2 ст. 12.8 и
+      ч. 3 ст. 12.27 КоАП не в счёт. Если есть и наказание, и судимость, выбирайте судимость.
     options:
       - label: Нет или сроки истекли
         next: intoxicated-licence
@@ -82,6 +95,7 @@ nodes:
     question: Есть ли у водителя право управления?
     hint: >-
       Права нет и у того, чьё удостоверение истекло или кто после лишения не выполнил условия его возврата.
+      При ограничении пристава выбирайте «Есть».
     options:
       - label: Есть
         next: intoxicated
@@ -107,8 +121,8 @@ nodes:
     type: choice
     question: Водителя уже наказывали за опьянение или отказ?
     hint: >-
-      Наказание учитывают до истечения года после его исполнения. Если есть и наказание, и судимость,
-      выбирайте судимость.
+      Наказание учитывают со вступления постановления в силу и ещё год после его исполнения. Ч. 2 ст. 12.8 и
+      ч. 3 ст. 12.27 КоАП не в счёт. Если есть и наказание, и судимость, выбирайте судимость.
     options:
       - label: Нет или сроки истекли
         next: refusal-licence
@@ -122,6 +136,7 @@ nodes:
     question: Есть ли у водителя право управления?
     hint: >-
       Права нет и у того, чьё удостоверение истекло или кто после лишения не выполнил условия его возврата.
+      При ограничении пристава выбирайте «Есть».
     options:
       - label: Есть
         next: refusal
@@ -153,6 +168,8 @@ nodes:
         next: drank-after-stop
       - label: Организация или ИП допустили пьяного к рейсу
         next: admitted-by-employer
+      - label: Пьяный ехал на велосипеде или повозке
+        next: intoxicated-cyclist
 
   start-procedure:
     type: result
@@ -213,6 +230,20 @@ nodes:
         refs: [act:order-264:117, act:decree-1882:7]
       - *referral
       - *transport
+
+  helpless-driver:
+    type: result
+    verdict: procedure
+    title: К врачу без теста на месте
+    text: >-
+      Водителю в беспомощном состоянии тест не предлагают. Опьянение у него устанавливают лабораторным
+      исследованием.
+    refs: [act:plenum-20:11]
+    steps:
+      - title: Сначала помощь
+        text: Вызовите скорую и до её приезда оказывайте первую помощь.
+        refs: [act:order-264:93]
+      - *referral
 
   sober:
     type: result
@@ -276,7 +307,7 @@ nodes:
         title: Составьте два протокола
         text: >-
           По одному на каждое нарушение. Дело об управлении без права рассматривает полиция, второе — судья.
-        refs: [act:order-264:103, admin:23.1:1]
+        refs: [act:order-264:103, admin:23.1:1, admin:23.3:1]
       - *history
       - *detention
 
@@ -297,7 +328,7 @@ nodes:
         text: >-
           Дело рассматривают с участием водителя. При необходимости его задерживают, но не дольше 48 часов с
           доставления, считая время вытрезвления.
-        refs: [admin:25.1:3, admin:27.5:4]
+        refs: [admin:25.1:3, admin:27.5:4, admin:27.5:3]
 
   intoxicated-unlicensed-no-arrest:
     type: result
@@ -348,6 +379,7 @@ nodes:
     steps:
       - *lawful-referral
       - *record-refusal
+      - *removal
       - *two-reports
       - *history
       - *detention
@@ -362,6 +394,7 @@ nodes:
     steps:
       - *lawful-referral
       - *record-refusal
+      - *removal
       - *history
       - *detention
       - *custody
@@ -377,6 +410,7 @@ nodes:
     steps:
       - *lawful-referral
       - *record-refusal
+      - *removal
       - *history
       - *detention
 
@@ -408,7 +442,9 @@ nodes:
         refs: [act:plenum-20:13]
       - &confiscation
         title: Установите собственника ТС
-        text: Машина, которая принадлежит обвиняемому, в том числе вместе с супругом, подлежит конфискации.
+        text: >-
+          Машину обвиняемого конфискуют по приговору, даже если она в общей собственности с супругом или
+          другими людьми.
         refs: [act:plenum-25:30]
 
   crime-prior-conviction:
@@ -463,6 +499,20 @@ nodes:
         refs: [act:plenum-20:20, admin:12.8:note]
       - *report-with-result
       - *detention
+
+  intoxicated-cyclist:
+    type: result
+    verdict: offence
+    title: Пьяный велосипедист или возчик
+    partIds: [admin:12.29:3]
+    text: >-
+      Ст. 12.8 КоАП к ним не применяют. Она действует для мопеда и любого другого ТС, на которое нужно право
+      управления.
+    refs: [admin:12.29:3, act:plenum-20:2]
+    steps:
+      - title: Составьте протокол
+        text: Дело рассматривает руководитель подразделения, а не инспектор на месте.
+        refs: [admin:23.3:2, act:order-264:103]
 
   admitted-by-employer:
     type: result

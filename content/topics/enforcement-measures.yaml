@@ -24,7 +24,7 @@ answer:
   refs: [admin:27.12:1, admin:27.13:1, admin:27.5, admin:3.9:1]
 blocks:
   - type: table
-    refs: [admin:27.12:1, admin:27.13:3, admin:27.5, admin:3.9:1]
+    refs: [admin:27.12:1, admin:27.13:1, admin:27.13:3, admin:27.3:1, admin:27.5, admin:3.9:1]
     columns: [Мера, Кто решает, На какой срок]
     rows:
       - [Отстранение, Сотрудник, Пока есть причина]
