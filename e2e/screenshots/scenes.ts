@@ -193,6 +193,10 @@ export const SCENES: Record<string, Scene> = {
       await capture('empty');
       await tapControl(page, 'Проверка водителя');
       await page.getByRole('checkbox').first().click();
+      await page
+        .getByRole('button', { name: /^Подсказка/ })
+        .nth(1)
+        .click();
       await capture('run');
       await page
         .getByRole('button', { name: /^Нарушение:/ })

@@ -6,11 +6,11 @@ import type { ChecklistItem } from '../../types/practice';
 import type { ChecklistAnswer } from '../../types/userData';
 import type { ChecklistItemActions } from '../../types/views';
 import { AppText } from '../common/AppText';
-import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { CitationLinks } from '../provisions/CitationLinks';
+import { LinkedText } from '../provisions/LinkedText';
 import { getAnswerMark } from './answerMarks';
 import { NoteField } from './NoteField';
 import { ViolationParts } from './ViolationParts';
@@ -28,42 +28,40 @@ export const ChecklistItemCard = memo(function ChecklistItemCard(props: Checklis
   const { item, answer, actions, links, onNoteFocus } = props;
   const { checked = false, finding, partId, note = '' } = answer ?? {};
   const [isNoteOpen, setIsNoteOpen] = useState(note !== '');
+  const [isBasisOpen, setIsBasisOpen] = useState(false);
 
   return (
-    <Card>
-      <Pressable
-        role="checkbox"
-        aria-label={item.text}
-        aria-checked={checked}
-        onPress={() => actions.toggleChecked(item)}
-        className="min-h-11 flex-row gap-2.5 active:opacity-60"
-      >
-        <Icon size={28} {...getAnswerMark(answer)} />
-        <View className="flex-1 gap-0.5 pt-0.5">
-          <AppText weight="strong">{item.text}</AppText>
+    <View className="gap-2 rounded-card border border-border px-3 pb-3 pt-1">
+      <View className="-mr-2 flex-row items-start">
+        <Pressable
+          role="checkbox"
+          aria-label={item.text}
+          aria-checked={checked}
+          onPress={() => actions.toggleChecked(item)}
+          className="min-h-11 flex-1 flex-row items-center gap-2.5 pt-1 active:opacity-60"
+        >
+          <Icon size={28} {...getAnswerMark(answer)} />
+          <AppText weight="strong" className="flex-1">
+            {item.text}
+          </AppText>
+        </Pressable>
+        <IconButton
+          icon={isBasisOpen ? 'chevron-up' : 'information-outline'}
+          color="secondary"
+          label={`Подсказка и основание: ${item.text}`}
+          isSelected={isBasisOpen}
+          onPress={() => setIsBasisOpen(!isBasisOpen)}
+        />
+      </View>
+      {isBasisOpen && (
+        <View className="gap-2 pb-1">
           {item.hint && (
-            <AppText size="caption" tone="secondary">
-              {item.hint}
-            </AppText>
+            <LinkedText text={item.hint} size="label" tone="secondary" links={links} contextId={item.id} />
           )}
-        </View>
-      </Pressable>
-      <View className="-mr-2 flex-row items-center pl-10">
-        <View className="flex-1">
           <CitationLinks ids={[item.ref]} links={links} />
         </View>
-        {!isNoteOpen && (
-          <View className="-my-2.5">
-            <IconButton
-              icon="note-edit-outline"
-              color="secondary"
-              label={`Добавить заметку: ${item.text}`}
-              onPress={() => setIsNoteOpen(true)}
-            />
-          </View>
-        )}
-      </View>
-      <View className="flex-row flex-wrap gap-2">
+      )}
+      <View className="flex-row flex-wrap gap-1">
         {item.partIds.length > 0 && (
           <View className="grow">
             <Chip
@@ -82,6 +80,16 @@ export const ChecklistItemCard = memo(function ChecklistItemCard(props: Checklis
             onPress={() => actions.toggleFinding(item, 'notApplicable')}
           />
         </View>
+        {!isNoteOpen && (
+          <View className="-mr-2">
+            <IconButton
+              icon="note-edit-outline"
+              color="secondary"
+              label={`Добавить заметку: ${item.text}`}
+              onPress={() => setIsNoteOpen(true)}
+            />
+          </View>
+        )}
       </View>
       {finding === 'violation' && (
         <ViolationParts
@@ -100,6 +108,6 @@ export const ChecklistItemCard = memo(function ChecklistItemCard(props: Checklis
           onFocus={() => onNoteFocus(item.id)}
         />
       )}
-    </Card>
+    </View>
   );
 });

@@ -21,7 +21,7 @@ export function Chip({ label, icon, trailingIcon, isSelected, accessibilityLabel
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
       onPress={onPress}
-      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 rounded-chip border px-3 active:opacity-60 ${isSelected ? 'border-button bg-button' : 'border-border'}`}
+      className={`min-h-11 min-w-11 max-w-full flex-row items-center justify-center gap-1 rounded-chip border px-2.5 active:opacity-60 ${isSelected ? 'border-button bg-button' : 'border-border'}`}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <AppText size="label" weight={isSelected ? 'strong' : 'regular'} tone={color} className="shrink">

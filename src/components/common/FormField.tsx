@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View, type TextInputProps } from 'react-native';
 
+import { useIsNarrow } from '../../styles/useTextWidth';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
@@ -55,6 +56,7 @@ interface PickerFieldProps extends FieldProps {
 }
 
 export function PickerField({ label, error, value, placeholder, icon, onPress, onClear }: PickerFieldProps) {
+  const hasRoomForIcon = !useIsNarrow();
   const canClear = value !== undefined && onClear !== undefined;
   return (
     <FieldFrame error={error}>
@@ -76,7 +78,7 @@ export function PickerField({ label, error, value, placeholder, icon, onPress, o
             {value ?? placeholder}
           </AppText>
         </View>
-        {!canClear && <Icon name={icon} size={20} color="secondary" />}
+        {!canClear && hasRoomForIcon && <Icon name={icon} size={20} color="secondary" />}
       </Pressable>
       {canClear && (
         <IconButton icon="close" size={20} color="secondary" label={`Очистить: ${label}`} onPress={onClear} />

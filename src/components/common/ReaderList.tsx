@@ -12,17 +12,18 @@ interface ReaderListProps<Item> extends FlashListProps<Item> {
   scrollTarget?: ScrollTarget;
 }
 
-/** A virtualized document that opens at `scrollTarget` and jumps when it changes. */
+/**
+ * A virtualized document that opens at `scrollTarget` and jumps when it changes. FlashList's `initialScrollIndex`
+ * misplaces rows of very different heights, so the list loads at its top and then scrolls.
+ */
 export function ReaderList<Item>({ scrollTarget, ...props }: ReaderListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
-  const [initialTarget] = useState(scrollTarget);
+  const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    if (!scrollTarget || scrollTarget === initialTarget) return;
+    if (!isLoaded || !scrollTarget) return;
     void listRef.current?.scrollToIndex({ index: scrollTarget.index, animated: false });
-  }, [initialTarget, scrollTarget]);
+  }, [isLoaded, scrollTarget]);
 
-  return (
-    <FlashList ref={listRef} {...LIST_DEFAULT_PROPS} initialScrollIndex={initialTarget?.index} {...props} />
-  );
+  return <FlashList ref={listRef} {...LIST_DEFAULT_PROPS} onLoad={() => setIsLoaded(true)} {...props} />;
 }

@@ -19,7 +19,7 @@ export function SearchField({ value, placeholder, autoFocus, onChangeText, onSub
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
-      className={`mx-4 mb-2.5 min-h-12 flex-row items-center rounded-card border pl-3 ${isFocused ? 'border-accent' : 'border-outline'}`}
+      className={`mx-4 mb-2.5 min-h-12 flex-row items-center rounded-card border pl-2.5 ${isFocused ? 'border-accent' : 'border-outline'}`}
     >
       <Icon name="magnify" />
       <AppTextInput
@@ -36,7 +36,7 @@ export function SearchField({ value, placeholder, autoFocus, onChangeText, onSub
         onSubmitEditing={onSubmit}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        className="flex-1 px-2.5 py-3 font-regular text-body"
+        className="flex-1 py-3 pl-1.5 font-regular text-body"
       />
       {value !== '' && (
         <IconButton

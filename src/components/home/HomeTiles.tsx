@@ -1,14 +1,11 @@
 import { Pressable, View } from 'react-native';
 
-import { useTextWidth } from '../../styles/useTextWidth';
+import { useIsNarrow } from '../../styles/useTextWidth';
 import type { ContentMeta } from '../../types/meta';
 import type { HomeTile } from '../../types/views';
 import { AppText } from '../common/AppText';
 import { Grid } from '../common/Grid';
 import { Icon } from '../common/Icon';
-
-/** Below this width a two-column tile has no room for its icon beside the title. */
-const MIN_ROW_TILE_WINDOW_WIDTH = 356;
 
 export function GuideTiles({
   guides,
@@ -37,7 +34,7 @@ export function GuideTiles({
 }
 
 export function SectionTiles({ tiles }: { tiles: HomeTile[] }) {
-  const isStacked = useTextWidth() < MIN_ROW_TILE_WINDOW_WIDTH;
+  const isStacked = useIsNarrow();
   return (
     <Grid maxColumnCount={2} minColumnWidth={140}>
       {tiles.map(({ icon, title, subtitle, open }) => (

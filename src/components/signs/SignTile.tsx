@@ -1,5 +1,6 @@
 import { Pressable, View } from 'react-native';
 
+import { useIsNarrow } from '../../styles/useTextWidth';
 import type { ContentLinks, TextRange } from '../../types/catalog';
 import type { Sign } from '../../types/provisions';
 import { LinkedText } from '../provisions/LinkedText';
@@ -16,15 +17,16 @@ interface SignTileProps {
 }
 
 export function SignTile({ sign: { id, number, name }, links, findHighlights }: SignTileProps) {
+  const isNarrow = useIsNarrow();
   return (
     <Pressable
       role="button"
       aria-label={`${number} ${name}`}
       onPress={() => links.openContent(id)}
-      className="grow gap-1.5 rounded-card bg-surface p-1.5 active:opacity-60"
+      className="grow gap-1.5 rounded-card bg-surface p-1 active:opacity-60"
     >
       <PlateImage source={links.getImage(id)} height={IMAGE_HEIGHT} />
-      <View className="px-0.5 pb-0.5">
+      <View className={`pb-1 ${isNarrow ? '' : 'px-1'}`}>
         <LinkedText text={number} highlights={findHighlights?.(number)} size="label" weight="heavy" />
         <LinkedText
           text={name}
@@ -32,6 +34,7 @@ export function SignTile({ sign: { id, number, name }, links, findHighlights }: 
           size="footnote"
           tone="secondary"
           numberOfLines={3}
+          android_hyphenationFrequency="full"
         />
       </View>
     </Pressable>
