@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseOfficialText, type Layout } from '../importOfficialTexts';
 import { INVENTED_TEXTS } from './inventedTexts';
