@@ -4,6 +4,8 @@ const { withNativeWind } = require('nativewind/metro');
 const config = getDefaultConfig(__dirname);
 // expo-sqlite runs as WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
+// Metro's cache key ignores inlined environment variables.
+config.cacheVersion += process.env.EXPO_PUBLIC_PREVIEW_CONTENT ?? '';
 
 module.exports = withNativeWind(config, {
   input: '../global.css',

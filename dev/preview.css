@@ -7,3 +7,19 @@ textarea:focus {
 * {
   scrollbar-width: none;
 }
+
+/* Stands in for maxFontSizeMultiplier, with the limits of AppText. */
+body .text-heading {
+  font-size: calc(17 / 16 * min(1rem, 16px * 1.7));
+  line-height: 1.35;
+}
+
+body .text-title {
+  font-size: calc(20 / 16 * min(1rem, 16px * 1.5));
+  line-height: 1.3;
+}
+
+body .text-display {
+  font-size: calc(28 / 16 * min(1rem, 16px * 1.3));
+  line-height: 1.21;
+}

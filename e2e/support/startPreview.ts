@@ -5,14 +5,15 @@ import { chromium, type Browser, type Page } from 'playwright-core';
 import sirv from 'sirv';
 import which from 'which';
 
-const EXPORT_DIRECTORY = 'dev/dist';
-const ACTION_TIMEOUT_MS = 20_000;
+export const EXPORT_DIRECTORY = 'dev/dist';
+export const ACTION_TIMEOUT_MS = 20_000;
 
 export interface PageOptions {
   colorScheme?: 'light' | 'dark';
   width?: number;
   height?: number;
   deviceScaleFactor?: number;
+  hasTouch?: boolean;
   timezoneId?: string;
   /** The preview's own options, for example `fontScale=2`. */
   query?: string;

@@ -1,5 +1,6 @@
 import { Pressable } from 'react-native';
 
+import { useIsLargeText } from '../../styles/useTextWidth';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -19,6 +20,7 @@ interface AppButtonProps {
 
 export function AppButton({ label, icon, variant = 'filled', isDisabled, onPress }: AppButtonProps) {
   const { className, color } = VARIANTS[variant];
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="button"
@@ -26,7 +28,7 @@ export function AppButton({ label, icon, variant = 'filled', isDisabled, onPress
       onPress={onPress}
       className={`min-h-12 flex-row items-center justify-center gap-2 rounded-card border px-4 py-2 active:opacity-70 ${className} ${isDisabled ? 'opacity-40' : ''}`}
     >
-      {icon && <Icon name={icon} size={20} color={color} />}
+      {icon && !isLargeText && <Icon name={icon} size={20} color={color} />}
       <AppText weight="strong" tone={color} className="shrink text-center">
         {label}
       </AppText>

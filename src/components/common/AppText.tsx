@@ -20,6 +20,8 @@ const READING_SIZE_CLASSES = {
   large: 'text-readingLarge',
   extraLarge: 'text-readingExtraLarge',
 };
+/** Large text grows less than body text, as it does in the system's own styles, so that long words still fit. */
+const MAX_FONT_SCALES: Record<string, number> = { heading: 1.7, title: 1.5, display: 1.3 };
 const WEIGHT_CLASSES = { regular: 'font-regular', strong: 'font-strong', heavy: 'font-heavy' };
 const TONE_CLASSES = {
   primary: 'text-primary',
@@ -51,6 +53,7 @@ export function AppText({
   return (
     <Text
       className={`${sizeClass} ${WEIGHT_CLASSES[weight]} ${TONE_CLASSES[tone]} ${className}`}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
       {...props}
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { useIsLargeText } from '../../styles/useTextWidth';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
@@ -22,13 +23,14 @@ export function RowCard({
   children,
   onPress,
 }: RowCardProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="button"
       onPress={onPress}
       className="min-h-16 flex-row items-center gap-3 rounded-card bg-surface py-3 pl-3.5 pr-2.5 active:opacity-60"
     >
-      <Icon name={icon} size={26} color="accent" />
+      {!isLargeText && <Icon name={icon} size={26} color="accent" />}
       <View className="flex-1 gap-0.5">
         <AppText weight="strong">{title}</AppText>
         {subtitle && (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../styles/useTextWidth';
 import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -17,6 +18,7 @@ interface SearchFieldProps {
 
 export function SearchField({ value, placeholder, autoFocus, onChangeText, onSubmit }: SearchFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const isLargeText = useIsLargeText();
   return (
     <View
       className={`mx-4 mb-2.5 min-h-12 flex-row items-center rounded-card border pl-2.5 ${isFocused ? 'border-accent' : 'border-outline'}`}
@@ -26,7 +28,7 @@ export function SearchField({ value, placeholder, autoFocus, onChangeText, onSub
         role="searchbox"
         aria-label={placeholder}
         value={value}
-        placeholder={placeholder}
+        placeholder={isLargeText ? 'Поиск' : placeholder}
         maxLength={MAX_QUERY_LENGTH}
         autoFocus={autoFocus}
         autoCapitalize="none"

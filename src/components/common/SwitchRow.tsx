@@ -20,7 +20,7 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
       className="min-h-11 flex-row items-center gap-3 active:opacity-60"
     >
       <View className="flex-1">
-        <AppText>{label}</AppText>
+        <AppText size="heading">{label}</AppText>
         {description && (
           <AppText size="caption" tone="secondary">
             {description}

@@ -74,7 +74,7 @@ export function GuideQuestion({ node, speedForm, onChoose, ...linkContext }: Gui
               onPress={() => onChoose(option)}
               className="min-h-14 flex-row items-center gap-2 rounded-card border border-outline py-3 pl-3.5 pr-2 active:bg-surface"
             >
-              <AppText size="heading" className="flex-1">
+              <AppText size="heading" className="min-w-0 flex-1">
                 {option.label}
               </AppText>
               <Icon name="chevron-right" color="secondary" />

@@ -8,7 +8,7 @@ export function HomeHeader({ publishedAt }: { publishedAt: string }) {
   return (
     <View className="px-4 pb-3 pt-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-        <AppText role="heading" size="display" weight="heavy" maxFontSizeMultiplier={1.3}>
+        <AppText role="heading" size="display" weight="heavy">
           Постовой
         </AppText>
         <View className="flex-row items-center gap-1">

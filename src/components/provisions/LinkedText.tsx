@@ -29,7 +29,7 @@ export function LinkedText({ text, links, contextId = '', highlights = [], ...te
     highlights,
   );
   return (
-    <AppText {...textProps}>
+    <AppText android_hyphenationFrequency={textProps.size === 'reading' ? 'normal' : 'none'} {...textProps}>
       {spans.map((span, index) => {
         const { targetId } = span;
         if (!targetId && !span.isHighlighted) return span.text;

@@ -45,7 +45,7 @@ export function SearchResults({ search }: { search: SearchModel }) {
         onSelect={search.selectKind}
       />
       {result.correctedQuery && (
-        <AppText size="label" tone="secondary" numberOfLines={2} className="px-4 pb-2">
+        <AppText size="label" tone="secondary" numberOfLines={3} className="px-4 pb-2">
           Показаны результаты для «{result.correctedQuery}»
         </AppText>
       )}
