@@ -1,5 +1,5 @@
 import type { SearchIndex } from './buildSearchIndex';
-import { hasFullCoverage, rankDocuments } from './ranking/rankDocuments';
+import { rankDocuments } from './ranking/rankDocuments';
 import { listHighlightTerms } from './results/listHighlightTerms';
 
 export interface FilterResult {
@@ -12,16 +12,11 @@ export interface FilterResult {
 export function filterIds(index: SearchIndex, query: string, candidateIds: string[]): FilterResult {
   if (query.trim() === '') return { ids: candidateIds, highlightTerms: [] };
 
-  const candidates = new Set(candidateIds);
-  const ranking = rankDocuments(index, query, {
-    isCandidate: ({ id }) => candidates.has(id),
-    isStrict: true,
-  });
-  const { citation, speedMatch, documents } = ranking;
+  const ranking = rankDocuments(index, query, new Set(candidateIds));
+  const { documents, speedMatch } = ranking;
   if (speedMatch?.type === 'belowThreshold') return { ids: [], highlightTerms: [] };
 
-  const isNumberQuery = citation !== undefined || documents[0]?.isPinned;
-  const hits = documents.filter((hit) => (isNumberQuery ? hit.isPinned : hasFullCoverage(hit)));
+  const hits = documents.filter((hit) => (documents[0]?.isPinned ? hit.isPinned : hit.hasAllWords));
   return {
     ids: hits.map((hit) => hit.document.id),
     highlightTerms: listHighlightTerms(index, ranking, hits),

@@ -1,13 +1,14 @@
 import type { SearchHit, SearchResult } from '../../types/search';
 import type { SearchIndex } from './buildSearchIndex';
-import { rankDocuments, type RankedDocument, type Ranking } from './ranking/rankDocuments';
+import { rankDocuments, type Ranking } from './ranking/rankDocuments';
+import type { ScoredDocument } from './ranking/scoreDocuments';
 import { createSnippet } from './results/createSnippet';
 import { groupDocuments } from './results/groupDocuments';
 import { listHighlightTerms } from './results/listHighlightTerms';
 
 export const MIN_QUERY_LENGTH = 2;
 
-function createHit(index: SearchIndex, { speedMatch, textSearch }: Ranking, hit: RankedDocument): SearchHit {
+function createHit(index: SearchIndex, { speedMatch, textSearch }: Ranking, hit: ScoredDocument): SearchHit {
   const { id, pageId } = hit.document;
   // No part applies to this speed, so the row is the article, which shows no penalty.
   if (speedMatch?.type === 'belowThreshold' && speedMatch.documentIndex === hit.documentIndex) {
@@ -23,7 +24,7 @@ function createHit(index: SearchIndex, { speedMatch, textSearch }: Ranking, hit:
 export function searchContent(index: SearchIndex, query: string): SearchResult {
   if (query.trim().length < MIN_QUERY_LENGTH) return { groups: [], highlightTerms: [] };
 
-  const ranking = rankDocuments(index, query, { isCandidate: () => true, isStrict: false });
+  const ranking = rankDocuments(index, query);
   const groups = groupDocuments(ranking.documents);
   if (groups.length === 0) return { groups: [], highlightTerms: [] };
 

@@ -41,7 +41,7 @@ export interface SearchDocument {
   searchTerms: string[];
   /** The title and search terms of the article or section that contains the document. */
   inheritedPhrases: string[];
-  /** Names the kind or the act («знак», «пленум»). It completes any phrase, and is not a match by itself. */
+  /** Names the kind or the act («знак», «пленум»). Its words count as words of each phrase. */
   context: string;
   summary: string;
   text: string | null;
@@ -81,7 +81,7 @@ function getPartKind(article: Article, part: Part): DocumentKind {
 
 function listArticleDocuments(article: Article): SearchDocument[] {
   const { number, officialTitle } = article;
-  const context = article.code === 'criminal' ? 'статья УК уголовного кодекса' : 'статья КоАП';
+  const context = article.code === 'criminal' ? 'УК' : '';
   const parts = article.parts.map((part, partIndex) => {
     const { id, label, title, searchTerms, summary, text } = part;
     const isFirstChild = partIndex === 0;
@@ -107,7 +107,7 @@ function listArticleDocuments(article: Article): SearchDocument[] {
       title: '',
       summary,
       text,
-      context: `${context} примечание`,
+      context: 'примечание',
     }),
   );
   return [...parts, ...notes];
@@ -122,11 +122,11 @@ function listSectionDocuments(section: RuleSection, clauses: RuleClause[]): Sear
       ...(kind === 'clause' || isFirstChild ? [section.title] : []),
       ...(heading ? [heading] : []),
     ];
-    const wording = { title, searchTerms, inheritedPhrases, context: 'пункт ПДД', summary, text };
+    const wording = { title, searchTerms, inheritedPhrases, summary, text };
     return [
       createDocument({ id, kind, number, isFirstChild, ...wording }),
       ...terms.map(({ name, ...term }) =>
-        createDocument({ ...term, kind: 'term', title: name, context: 'ПДД термин понятие определение' }),
+        createDocument({ ...term, kind: 'term', title: name, context: 'термин понятие определение' }),
       ),
     ];
   });

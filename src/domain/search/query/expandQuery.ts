@@ -1,12 +1,12 @@
 import type { SearchIndex } from '../buildSearchIndex';
 import { STOP_TERM_ID } from '../indexing/Vocabulary';
 import { stemWord } from '../text/stemWord';
-import { NEGATION_STEM, OPTIONAL_STEMS, STOP_WORDS } from '../text/stopWords';
+import { getStemRole, STOP_WORDS, type WordRole } from '../text/stopWords';
 import { listReadings, READING_WEIGHTS, type Reading } from './listReadings';
 
 export interface QueryWord {
   text: string;
-  role: 'required' | 'optional' | 'negation';
+  role: WordRole;
   readings: Reading[];
 }
 
@@ -18,6 +18,7 @@ export interface Variant {
   weight: number;
   /** The reading of the word at `wordIndex` that the variant comes from. */
   reading: Reading;
+  /** True when a match in a summary or a text would be noise. */
   isPhraseOnly: boolean;
 }
 
@@ -27,18 +28,11 @@ export interface ExpandedQuery {
   variants: Variant[];
 }
 
-export const SYNONYM_WEIGHTS = { synonym: 0.88 };
-
+const SYNONYM_WEIGHT = 0.93;
 const MAX_WORD_COUNT = 16;
 /** A shorter prefix has too many completions to look for them in bodies or to add their synonyms. */
 const MIN_SPECIFIC_PREFIX_LENGTH = 4;
 const WORD_PATTERN = /\d+(?:[.,]\d+)*|[а-яa-z]+/g;
-
-function getWordRole(text: string): QueryWord['role'] {
-  const stem = stemWord(text);
-  if (stem === NEGATION_STEM) return 'negation';
-  return OPTIONAL_STEMS.has(stem) ? 'optional' : 'required';
-}
 
 function listWords(index: SearchIndex, text: string): QueryWord[] {
   const allTexts: string[] = text.match(WORD_PATTERN) ?? [];
@@ -47,11 +41,11 @@ function listWords(index: SearchIndex, text: string): QueryWord[] {
   const texts = (allTexts.length === 1 ? allTexts : contentTexts).slice(0, MAX_WORD_COUNT);
 
   const words = texts.map((word, wordIndex): QueryWord => {
-    const role = getWordRole(word);
+    const role = getStemRole(stemWord(word));
     const isLast = wordIndex === texts.length - 1 && text.endsWith(word);
     const readings = listReadings(index, word, isLast && (role === 'required' || texts.length === 1));
     const correction = readings.find((reading) => reading.correction)?.correction;
-    const isMisspelledOptional = correction !== undefined && getWordRole(correction) === 'optional';
+    const isMisspelledOptional = correction !== undefined && getStemRole(stemWord(correction)) === 'optional';
     return { text: word, role: isMisspelledOptional ? 'optional' : role, readings };
   });
   return words.some((word) => word.role === 'required')
@@ -81,9 +75,10 @@ function listSynonymVariants(index: SearchIndex, words: QueryWord[], variant: Va
       weight *= reading.weight;
       wordCount += 1;
     }
+    const isPhraseOnly = variant.isPhraseOnly && wordCount === 1;
     return synonym.group
       .filter((termIds) => termIds !== synonym.termIds)
-      .map((termIds) => ({ ...variant, termIds, wordCount, weight: weight * SYNONYM_WEIGHTS.synonym }));
+      .map((termIds) => ({ ...variant, termIds, wordCount, weight: weight * SYNONYM_WEIGHT, isPhraseOnly }));
   });
 }
 
@@ -94,7 +89,8 @@ function listWordVariants(index: SearchIndex, words: QueryWord[], wordIndex: num
   );
   const createVariants = (reading: Reading, wordCount: number): Variant[] => {
     const isShortPrefix = reading.kind === 'completion' && word.text.length < MIN_SPECIFIC_PREFIX_LENGTH;
-    const isPhraseOnly = isShortPrefix || reading.kind === 'related';
+    const isPhraseOnly =
+      isShortPrefix || reading.kind === 'related' || (word.role !== 'required' && wordCount === 1);
     const { termIds, weight } = reading;
     const variant = { termIds, wordIndex, wordCount, weight, reading, isPhraseOnly };
     const isSideReading = hasExactKeyword && (reading.kind === 'related' || reading.kind === 'completion');

@@ -5,9 +5,8 @@ export interface SpeedQuery {
 
 const EXCESS_PATTERN = /превы[сш]|перебор|сверх|быстрее|(плюс|\+) ?\d/;
 const SPEED_PATTERN = /скорост|км|ехал|едет|езда|гнал|летел|несся|разогнал|ограничени|разрешен|радар/;
-/** «110 при 60», «110 вместо 60», «110 в зоне 60». */
-const COMPARISON_PATTERN =
-  /\d.* (при|вместо|где|зоне|знак[а-я]*|ограничени[а-я]+) .*\d|^(при|знак|огранич).*\d \D+\d/;
+/** Precedes the limit: «110 при 60», «110 вместо 60», «в зоне 60 ехал 110». */
+const LIMIT_PATTERN = /(^| )(при|вместо|где|зоне|знак[а-я]*|ограничени[а-я]+|разрешен[а-я]*) /;
 const RANGE_PATTERN = /\d ?(-|–|до|но не более( чем)?( на)?) ?\d|на \d+ \d/;
 const LOWER_BOUND_PATTERN = /более|больше|свыше|выше \d|от \d/;
 const OTHER_QUANTITY_PATTERN =
@@ -25,11 +24,11 @@ function getExcessKmh(text: string, [first, second]: number[]): number | undefin
   if (RANGE_PATTERN.test(text) && (namesExcess || /скорост/.test(text))) return Math.max(first, second);
   if (namesExcess && new RegExp(`(превы[а-я]+|скорост[а-я]+) на ${first}`).test(text)) return first;
 
-  const isBareComparison = /^\d+ (при|вместо|на) \d+$/.test(text.trim());
-  const isAboutSpeed = namesExcess || SPEED_PATTERN.test(text) || / зоне /.test(text);
-  return isBareComparison || (isAboutSpeed && (COMPARISON_PATTERN.test(text) || /\d на \d/.test(text)))
-    ? Math.abs(first - second)
-    : undefined;
+  const [beforeFirst = '', beforeSecond = ''] = text.split(/\d+/);
+  const isBareComparison = /^\d+ (при|вместо|на|в зоне) \d+$/.test(text.trim());
+  if (!isBareComparison && !namesExcess && !SPEED_PATTERN.test(text)) return undefined;
+  if (LIMIT_PATTERN.test(beforeSecond) || beforeSecond === ' на ') return first - second;
+  return LIMIT_PATTERN.test(beforeFirst) ? second - first : undefined;
 }
 
 /** Reads the excess over the speed limit from «превышение на 47» or «ехал 110 при 60». */
@@ -41,5 +40,7 @@ export function parseSpeedQuery(text: string): SpeedQuery | undefined {
     /^\d{1,3}$/.test(number),
   );
   const excessKmh = getExcessKmh(text, speeds.map(Number));
-  return excessKmh ? { excessKmh, isRepeated: REPEAT_PATTERN.test(text) || /2 ?раз/.test(text) } : undefined;
+  return excessKmh !== undefined && excessKmh > 0
+    ? { excessKmh, isRepeated: REPEAT_PATTERN.test(text) || /2 ?раз/.test(text) }
+    : undefined;
 }

@@ -7,11 +7,12 @@ import { foldText, splitWords } from '../text/foldText';
 export interface Quote {
   position: number;
   /** Grows with the length of the query, and falls with the number of documents that quote it. */
-  rarityByStems: number;
-  /** The same for a quote with the typed word forms and stop words. 0 for any other quote. */
-  verbatim: number;
+  score: number;
 }
 
+const SCORE_PER_STEM = 0.15;
+/** Added for a quote that also has the typed word forms and stop words. */
+const SCORE_PER_VERBATIM_WORD = 0.55;
 const MAX_COUNTED_WORDS = 7;
 /** Shorter phrases recur in legal texts by chance. */
 const MIN_VERBATIM_WORD_COUNT = 4;
@@ -22,6 +23,7 @@ function joinWords(foldedText: string): string {
   return splitWords(foldedText).filter(Boolean).join(' ');
 }
 
+/** Returns the quotes of `query` by document index. */
 export function findQuotes({ stream, postings }: SearchIndex, query: ExpandedQuery): Map<number, Quote> {
   const readings = query.words.map((word) => word.readings.find(({ kind }) => kind !== 'related'));
   if (readings.length < 2 || !readings.every((reading) => reading !== undefined)) return new Map();
@@ -46,21 +48,17 @@ export function findQuotes({ stream, postings }: SearchIndex, query: ExpandedQue
     if (joinWords(foldText(passage)).includes(typedWords)) verbatimPositions.set(documentIndex, position);
   }
 
-  const rarityByStems = (Math.min(readings.length, MAX_COUNTED_WORDS) - 1) / Math.sqrt(stemPositions.size);
-  const verbatim =
-    (Math.min(typedWordCount, MAX_COUNTED_WORDS) - MIN_VERBATIM_WORD_COUNT + 2) /
+  const stemScore =
+    (SCORE_PER_STEM * (Math.min(readings.length, MAX_COUNTED_WORDS) - 1)) / Math.sqrt(stemPositions.size);
+  const verbatimScore =
+    (SCORE_PER_VERBATIM_WORD * (Math.min(typedWordCount, MAX_COUNTED_WORDS) - 2)) /
     Math.sqrt(verbatimPositions.size);
-  return new Map(
-    [...stemPositions].map(([documentIndex, position]) => {
-      const verbatimPosition = verbatimPositions.get(documentIndex);
-      return [
-        documentIndex,
-        {
-          position: verbatimPosition ?? position,
-          rarityByStems,
-          verbatim: verbatimPosition === undefined ? 0 : verbatim,
-        },
-      ];
-    }),
+  const quotes = new Map<number, Quote>();
+  stemPositions.forEach((position, documentIndex) =>
+    quotes.set(documentIndex, { position, score: stemScore }),
   );
+  verbatimPositions.forEach((position, documentIndex) =>
+    quotes.set(documentIndex, { position, score: stemScore + verbatimScore }),
+  );
+  return quotes;
 }

@@ -1,6 +1,7 @@
 import type { SearchIndex } from '../buildSearchIndex';
 import type { DocumentKind, SearchDocument } from '../indexing/listDocuments';
 import { normalizeNumber, type CitationQuery, type CitationScope } from '../query/parseCitationQuery';
+import type { ScoredDocument } from './scoreDocuments';
 
 /** Each tier outranks any text score, which only orders the documents within a tier. */
 const TIERS = { exact: 600, runTogether: 500, sameArticle: 400, segmentPrefix: 300, digitPrefix: 200 };
@@ -57,30 +58,43 @@ function getNumberTier(document: SearchDocument, citation: CitationQuery): numbe
   return label === '' && citation.number === `${number}.1` ? TIERS.digitPrefix : undefined;
 }
 
-/**
- * Scores the documents that `citation` names, by document index. With `actId`, only the sections of that act
- * match. A scope that has no such number is ignored.
- */
+/** Returns the documents for which `isCandidate` holds and that have the number of `citation`. */
+export function matchNumber(
+  { documents }: SearchIndex,
+  citation: CitationQuery,
+  isCandidate: (document: SearchDocument) => boolean,
+): ScoredDocument[] {
+  const matches: ScoredDocument[] = [];
+  documents.forEach((document, documentIndex) => {
+    const tier = getNumberTier(document, citation);
+    if (tier === undefined || !isCandidate(document)) return;
+    const priority = KINDS_BY_PRIORITY.findIndex((kinds) => kinds.includes(document.kind));
+    matches.push({
+      document,
+      documentIndex,
+      score: tier - priority * KIND_STEP,
+      hasAllWords: true,
+      isPinned: true,
+    });
+  });
+  return matches;
+}
+
+/** Returns the articles, clauses and signs that `citation` names. */
 export function matchCitation(
   index: SearchIndex,
   citation: CitationQuery,
   isCandidate: (document: SearchDocument) => boolean,
-  actId?: string,
-): Map<number, number> {
-  const matches = index.documents.flatMap((document, documentIndex) => {
-    if (actId === undefined ? document.kind === 'actSection' : document.pageId !== actId) return [];
-    const tier = getNumberTier(document, citation);
-    if (tier === undefined || !isCandidate(document)) return [];
-    const priority = KINDS_BY_PRIORITY.findIndex((kinds) => kinds.includes(document.kind));
-    return [{ documentIndex, kind: document.kind, tier, score: tier - priority * KIND_STEP }];
-  });
-
-  const scope = citation.scope ?? (citation.partLabel === undefined ? undefined : 'article');
-  const scopedMatches = matches.filter(({ kind }) => scope && SCOPE_KINDS[scope].includes(kind));
-  const isScopeUsable =
-    scopedMatches.length > 0 ||
-    (scope !== undefined && actId === undefined && !citation.number.includes('.'));
-  return new Map(
-    (isScopeUsable ? scopedMatches : matches).map((match) => [match.documentIndex, match.score]),
+): ScoredDocument[] {
+  const matches = matchNumber(
+    index,
+    citation,
+    (document) => document.kind !== 'actSection' && isCandidate(document),
   );
+  const scope = citation.scope ?? (citation.partLabel === undefined ? undefined : 'article');
+  if (scope === undefined) return matches;
+
+  // A dotted number under the wrong keyword still names a provision, but «знак 20» is not article 20.25.
+  const scopedMatches = matches.filter(({ document }) => SCOPE_KINDS[scope].includes(document.kind));
+  return scopedMatches.length === 0 && citation.number.includes('.') ? matches : scopedMatches;
 }

@@ -17,99 +17,95 @@ export const FIELD_WEIGHTS: Record<FieldKind, number> = {
 export interface WordMatches {
   /** By document index; multiplied by the weight of the field. */
   documentStrengths: Float32Array;
-  /** By index of a phrase field. */
-  phraseStrengths: Float32Array;
-  /** By document index. */
-  contextStrengths: Float32Array;
-  /** By document index: the position of the strongest match in its summary or text, or 0. */
-  bodyPositions: Int32Array;
   /** By document index: the index of the variant that gave the strength. */
   variantIndexes: Int32Array;
+  /** By document index: the position of a match in the summary or the text, or 0. */
+  bodyPositions: Int32Array;
+  /** By document index: 1 when the context field has the word. */
+  contextStrengths: Uint8Array;
+  /** By index of a phrase field. */
+  phraseStrengths: Float32Array;
+  /** The indexes at which `phraseStrengths` is not 0. */
+  phraseIndexes: number[];
+  /** The indexes at which `documentStrengths` is not 0. */
+  documentIndexes: number[];
 }
 
 export interface QueryMatches {
   words: WordMatches[];
   /** By position within the phrases: the strength with which any word matched that token. */
   tokenStrengths: Float32Array;
-  /** The phrase fields in which any word matched. */
-  phraseIndexes: Set<number>;
-  /** The documents in which a required word matched outside the context field. */
-  documentIndexes: Set<number>;
   /** The variants that occur anywhere. */
   foundVariants: Variant[];
 }
 
 function recordVariant(
   { stream, phraseTokenCount }: SearchIndex,
-  query: ExpandedQuery,
-  matches: QueryMatches,
+  wordMatches: WordMatches,
+  tokenStrengths: Float32Array,
+  { termIds, weight, isPhraseOnly }: Variant,
   variantIndex: number,
   positions: ArrayLike<number>,
 ): void {
-  const { termIds, weight, wordIndex, wordCount, isPhraseOnly } = query.variants[variantIndex]!;
   const { fields, fieldIndexes } = stream;
-  const { tokenStrengths, phraseIndexes, documentIndexes } = matches;
+  const { documentStrengths, variantIndexes, bodyPositions, contextStrengths, phraseStrengths } = wordMatches;
+  const positionCount = positions.length;
+  let bodyFieldEnd = 0;
 
-  for (let matchedIndex = wordIndex; matchedIndex < wordIndex + wordCount; matchedIndex += 1) {
-    const { documentStrengths, phraseStrengths, contextStrengths, bodyPositions, variantIndexes } =
-      matches.words[matchedIndex]!;
-    const isRequired = query.words[matchedIndex]!.role === 'required';
-    let previousFieldIndex = -1;
+  for (let index = 0; index < positionCount; index += 1) {
+    const position = positions[index]!;
+    if (position < bodyFieldEnd) continue;
+    const fieldIndex = fieldIndexes[position]!;
+    const { kind, documentIndex, end } = fields[fieldIndex]!;
 
-    for (let index = 0; index < positions.length; index += 1) {
-      const position = positions[index]!;
-      const fieldIndex = fieldIndexes[position]!;
-      if (position < phraseTokenCount) {
-        for (let token = position; token < position + termIds.length; token += 1) {
-          if (weight > tokenStrengths[token]!) tokenStrengths[token] = weight;
-        }
-        if (weight > phraseStrengths[fieldIndex]!) phraseStrengths[fieldIndex] = weight;
-        if (isRequired) phraseIndexes.add(fieldIndex);
-      } else if (isPhraseOnly) break;
-      else if (fieldIndex === previousFieldIndex) continue;
-      previousFieldIndex = fieldIndex;
-
-      const { kind, documentIndex } = fields[fieldIndex]!;
-      if (kind === 'context') {
-        // Only the typed word names a kind: «запрещён» is not a request for «запрещающий знак».
-        if (weight === 1) contextStrengths[documentIndex] = weight;
-        else continue;
-      } else {
-        if (isRequired) documentIndexes.add(documentIndex);
-        if (position >= phraseTokenCount && bodyPositions[documentIndex] === 0) {
-          bodyPositions[documentIndex] = position;
-        }
+    if (position < phraseTokenCount) {
+      for (let token = position; token < position + termIds.length; token += 1) {
+        if (weight > tokenStrengths[token]!) tokenStrengths[token] = weight;
       }
-      const strength = weight * FIELD_WEIGHTS[kind];
-      if (strength > documentStrengths[documentIndex]!) {
-        documentStrengths[documentIndex] = strength;
-        variantIndexes[documentIndex] = variantIndex;
-      }
+      if (phraseStrengths[fieldIndex] === 0) wordMatches.phraseIndexes.push(fieldIndex);
+      if (weight > phraseStrengths[fieldIndex]!) phraseStrengths[fieldIndex] = weight;
+    } else if (isPhraseOnly) {
+      return;
+    } else if (kind === 'context') {
+      // Only the typed word names a kind: «запрещён» is not a request for «запрещающий знак».
+      if (weight < 1) continue;
+      contextStrengths[documentIndex] = 1;
+    } else {
+      bodyFieldEnd = end;
+      if (bodyPositions[documentIndex] === 0) bodyPositions[documentIndex] = position;
     }
+
+    const previousStrength = documentStrengths[documentIndex]!;
+    const strength = weight * FIELD_WEIGHTS[kind];
+    if (strength <= previousStrength) continue;
+    if (previousStrength === 0) wordMatches.documentIndexes.push(documentIndex);
+    documentStrengths[documentIndex] = strength;
+    variantIndexes[documentIndex] = variantIndex;
   }
 }
 
 /** Looks up every variant of `query` and records where each word matched. */
 export function matchQuery(index: SearchIndex, query: ExpandedQuery): QueryMatches {
   const documentCount = index.documents.length;
-  const matches: QueryMatches = {
-    words: query.words.map(() => ({
-      documentStrengths: new Float32Array(documentCount),
-      phraseStrengths: new Float32Array(index.phraseFieldCount),
-      contextStrengths: new Float32Array(documentCount),
-      bodyPositions: new Int32Array(documentCount),
-      variantIndexes: new Int32Array(documentCount),
-    })),
-    tokenStrengths: new Float32Array(index.phraseTokenCount),
-    phraseIndexes: new Set(),
-    documentIndexes: new Set(),
-    foundVariants: [],
-  };
+  const words = query.words.map((): WordMatches => ({
+    documentStrengths: new Float32Array(documentCount),
+    variantIndexes: new Int32Array(documentCount),
+    bodyPositions: new Int32Array(documentCount),
+    contextStrengths: new Uint8Array(documentCount),
+    phraseStrengths: new Float32Array(index.phraseFieldCount),
+    phraseIndexes: [],
+    documentIndexes: [],
+  }));
+  const tokenStrengths = new Float32Array(index.phraseTokenCount);
+
+  const foundVariants: Variant[] = [];
   query.variants.forEach((variant, variantIndex) => {
     const positions = findSequence(index.stream, index.postings, variant.termIds);
     if (positions.length === 0) return;
-    matches.foundVariants.push(variant);
-    recordVariant(index, query, matches, variantIndex, positions);
+    foundVariants.push(variant);
+    for (const wordMatches of words.slice(variant.wordIndex, variant.wordIndex + variant.wordCount)) {
+      recordVariant(index, wordMatches, tokenStrengths, variant, variantIndex, positions);
+    }
   });
-  return matches;
+  return { words, tokenStrengths, foundVariants };
 }

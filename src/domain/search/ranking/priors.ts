@@ -3,13 +3,13 @@ import type { DocumentKind } from '../indexing/listDocuments';
 type KindFactors = Partial<Record<DocumentKind, number>>;
 
 /** With no other cue, a query describes an offence. */
-export const BASE_PRIORS: Record<DocumentKind, number> = {
+const BASE_PRIORS: Record<DocumentKind, number> = {
   trafficOffence: 1,
   otherOffence: 0.96,
   crime: 0.92,
   procedure: 0.96,
   note: 0.8,
-  clause: 0.95,
+  clause: 0.93,
   term: 0.8,
   admission: 0.86,
   fault: 0.82,
@@ -25,7 +25,7 @@ function createCuePattern(alternatives: string): RegExp {
 }
 
 /** The wording of a query that shows which kind of document it asks for. */
-export const INTENTS: { pattern: RegExp; factors: KindFactors }[] = [
+const INTENTS: { pattern: RegExp; factors: KindFactors }[] = [
   {
     pattern: createCuePattern(
       'штраф[а-я]{0,2}|оштраф[а-я]+|наказ[а-я]+|ответственность|лиш(ение|ат|ают)|что будет|грозит|стать[яеию]|коап',

@@ -1,113 +1,125 @@
 import type { SearchIndex } from '../buildSearchIndex';
-import type { SearchDocument } from '../indexing/listDocuments';
+import type { DocumentKind, SearchDocument } from '../indexing/listDocuments';
 import { normalizeQuery } from '../query/normalizeQuery';
 import { parseCitationQuery, type CitationQuery } from '../query/parseCitationQuery';
 import { parseSpeedQuery } from '../query/parseSpeedQuery';
-import { matchCitation } from './matchCitation';
+import { correctSpelling, guessSpelling } from './correctSpelling';
+import { matchCitation, matchNumber } from './matchCitation';
 import { matchSpeed, type SpeedMatch } from './matchSpeed';
-import type { TextScore } from './scoreDocuments';
-import { correctSpelling, guessSpelling, searchText, type TextSearch } from './searchText';
-
-export interface RankedDocument extends TextScore {
-  document: SearchDocument;
-  /** True when the query names the document by its number or by a speed. */
-  isPinned: boolean;
-}
+import type { ScoredDocument } from './scoreDocuments';
+import { searchText, type TextSearch } from './searchText';
 
 export interface Ranking {
   /** Best first. */
-  documents: RankedDocument[];
+  documents: ScoredDocument[];
   textSearch: TextSearch;
-  /** The citation, when it names at least one document. */
-  citation?: CitationQuery;
+  /** True when the query has the number of a document. */
+  isCitation: boolean;
   speedMatch?: SpeedMatch;
   correctedQuery?: string;
 }
 
-export interface RankingOptions {
-  isCandidate(document: SearchDocument): boolean;
-  isStrict: boolean;
-}
+type DocumentPredicate = (document: SearchDocument) => boolean;
 
 const SPEED_SCORE = 100;
+/** Finds what is related to a query that names a speed. */
+const SPEED_SUBJECT = 'превышение скорости';
 const MIN_ACT_NAME_SCORE = 1.2;
-const MAX_FULL_COVERAGE_ERROR = 1e-6;
+/** A document that lacks a required word must have this share of the best provision's score. */
+const MIN_PARTIAL_SCORE_SHARE = 0.6;
+/** Beside the provision itself, a bare number finds the documents of these kinds that cite it. */
+const CITING_KINDS: DocumentKind[] = ['act', 'actSection', 'topic'];
 
-export function hasFullCoverage({ coverage }: TextScore): boolean {
-  return coverage > 1 - MAX_FULL_COVERAGE_ERROR;
+function compareScores(left: ScoredDocument, right: ScoredDocument): number {
+  return right.score - left.score || left.documentIndex - right.documentIndex;
 }
 
-/** Finds the act that the words beside a number name: «п. 11 пленума 20». */
-function findNamedActId(index: SearchIndex, { scores }: TextSearch): string | undefined {
-  const actScores = scores.filter(
-    ({ documentIndex, score }) =>
-      index.documents[documentIndex]!.kind === 'act' && score >= MIN_ACT_NAME_SCORE,
+/** Returns the section that a query such as «п. 11 пленума 20» names. */
+function matchActSection(index: SearchIndex, citation: CitationQuery, { documents }: TextSearch) {
+  if (!citation.remainder || (citation.scope !== 'article' && citation.scope !== 'item')) return [];
+  const [act] = documents.filter(({ document }) => document.kind === 'act').sort(compareScores);
+  if (!act || act.score < MIN_ACT_NAME_SCORE) return [];
+  return matchNumber(
+    index,
+    { ...citation, partLabel: undefined },
+    ({ pageId }) => pageId === act.document.id,
   );
-  const [best] = actScores.sort((left, right) => right.score - left.score);
-  return best && index.documents[best.documentIndex]!.id;
 }
 
-function searchCitation(index: SearchIndex, text: string, { isCandidate, isStrict }: RankingOptions) {
-  const citation = parseCitationQuery(text);
-  if (!citation) return undefined;
-
+function searchCitation(
+  index: SearchIndex,
+  citation: CitationQuery,
+  isCandidate: DocumentPredicate,
+  isStrict: boolean,
+) {
   const textSearch = searchText(index, citation.remainder || citation.number, isStrict);
-  const isActUnit = citation.scope === 'article' || citation.scope === 'item';
-  const actId = isActUnit && citation.remainder ? findNamedActId(index, textSearch) : undefined;
-  const sectionScores = actId
-    ? matchCitation(index, { ...citation, partLabel: undefined }, isCandidate, actId)
-    : undefined;
-  const pinnedScores = sectionScores?.size ? sectionScores : matchCitation(index, citation, isCandidate);
-  if (pinnedScores.size === 0) return undefined;
+  const sections = matchActSection(index, citation, textSearch);
+  const pinned = sections.length > 0 ? sections : matchCitation(index, citation, isCandidate);
+  if (pinned.length === 0) return undefined;
 
-  // Beside the provision itself, a bare number finds the acts and topics that cite it.
-  const scores = textSearch.scores.filter(({ documentIndex }) => {
-    const { kind } = index.documents[documentIndex]!;
-    return citation.remainder !== '' || kind === 'act' || kind === 'actSection' || kind === 'topic';
-  });
-  return { citation, pinnedScores, textSearch: { ...textSearch, scores } };
+  const documents = textSearch.documents.filter(
+    ({ document }) => citation.remainder !== '' || CITING_KINDS.includes(document.kind),
+  );
+  return { pinned, textSearch: { ...textSearch, documents } };
 }
 
-/** Ranks the candidates that match `query` by number, by speed or by text. */
-export function rankDocuments(index: SearchIndex, query: string, options: RankingOptions): Ranking {
-  const { text, isCorrected } = normalizeQuery(index.vocabulary, query);
-  const citationSearch = searchCitation(index, text, options);
-  const textSearch = citationSearch?.textSearch ?? searchText(index, text, options.isStrict);
-  const pinnedScores = citationSearch?.pinnedScores ?? new Map<number, number>();
+/** Adds the text score of each `pinned` document to it, drops weak partial matches and sorts the rest. */
+function mergeDocuments(pinned: ScoredDocument[], found: ScoredDocument[], isCandidate: DocumentPredicate) {
+  const pinnedByIndex = new Map(pinned.map((hit) => [hit.documentIndex, hit]));
+  let bestScore = pinned.length > 0 ? Infinity : 0;
+  const unpinned = found.filter(({ document, documentIndex, score }) => {
+    const pinnedHit = pinnedByIndex.get(documentIndex);
+    if (pinnedHit) pinnedHit.score += score;
+    if (pinnedHit || !isCandidate(document)) return false;
+    if (score > bestScore && document.kind !== 'topic') bestScore = score;
+    return true;
+  });
+  const minPartialScore = bestScore * MIN_PARTIAL_SCORE_SHARE;
+  return pinned
+    .filter(({ document }) => isCandidate(document))
+    .concat(unpinned.filter(({ hasAllWords, score }) => hasAllWords || score >= minPartialScore))
+    .sort(compareScores);
+}
 
-  const speedQuery = /\d/.test(text) ? parseSpeedQuery(guessSpelling(text, textSearch.query)) : undefined;
-  const speedMatch =
-    speedQuery && !citationSearch?.citation.partLabel ? matchSpeed(index, speedQuery) : undefined;
+/**
+ * Ranks the documents that match `query` by number, by speed or by text. With `candidateIds`, it ranks only
+ * those, and a word does not match other words of the same root.
+ */
+export function rankDocuments(index: SearchIndex, query: string, candidateIds?: Set<string>): Ranking {
+  const isCandidate: DocumentPredicate = ({ id }) => candidateIds === undefined || candidateIds.has(id);
+  const isStrict = candidateIds !== undefined;
+  const { text, isCorrected } = normalizeQuery(index.vocabulary, query);
+  const reportCorrection = (correctedText: string) =>
+    isCorrected || correctedText !== text ? correctedText.trim() : undefined;
+
+  const citation = parseCitationQuery(text);
+  const citationSearch = citation && searchCitation(index, citation, isCandidate, isStrict);
+  const textSearch = citationSearch?.textSearch ?? searchText(index, text, isStrict);
+
+  const guessedText = guessSpelling(text, textSearch.query);
+  const speedQuery = citationSearch && citation.partLabel ? undefined : parseSpeedQuery(guessedText);
+  const speedMatch = speedQuery && matchSpeed(index, speedQuery);
   if (speedMatch) {
-    pinnedScores.set(
-      speedMatch.documentIndex,
-      (pinnedScores.get(speedMatch.documentIndex) ?? 0) + SPEED_SCORE,
-    );
+    const { documentIndex } = speedMatch;
+    const document = index.documents[documentIndex]!;
+    const part = { document, documentIndex, score: SPEED_SCORE, hasAllWords: true, isPinned: true };
+    const subjectSearch = searchText(index, SPEED_SUBJECT, isStrict);
+    return {
+      documents: mergeDocuments([part], subjectSearch.documents, isCandidate),
+      textSearch: subjectSearch,
+      isCitation: false,
+      speedMatch,
+      correctedQuery: reportCorrection(guessedText),
+    };
   }
 
-  const textScores = new Map(textSearch.scores.map((textScore) => [textScore.documentIndex, textScore]));
-  pinnedScores.forEach((_, documentIndex) => {
-    if (!textScores.has(documentIndex))
-      textScores.set(documentIndex, { documentIndex, score: 0, coverage: 0 });
-  });
-  const documents: RankedDocument[] = [];
-  textScores.forEach(({ documentIndex, score, coverage, quotePosition }) => {
-    const document = index.documents[documentIndex]!;
-    if (!options.isCandidate(document)) return;
-    const pinnedScore = pinnedScores.get(documentIndex) ?? 0;
-    const isPinned = pinnedScore > 0;
-    documents.push({
-      documentIndex,
-      document,
-      score: score + pinnedScore,
-      coverage,
-      quotePosition,
-      isPinned,
-    });
-  });
-  documents.sort((left, right) => right.score - left.score || left.documentIndex - right.documentIndex);
-
-  const correctedText = documents[0] ? correctSpelling(text, textSearch, documents[0].documentIndex) : text;
-  const correctedQuery = isCorrected || correctedText !== text ? correctedText.trim() : undefined;
-  return { documents, textSearch, citation: citationSearch?.citation, speedMatch, correctedQuery };
+  const documents = mergeDocuments(citationSearch?.pinned ?? [], textSearch.documents, isCandidate);
+  const correctedText =
+    documents[0] && correctSpelling(text, textSearch.query, textSearch.matches, documents[0].documentIndex);
+  return {
+    documents,
+    textSearch,
+    isCitation: citationSearch !== undefined,
+    correctedQuery: reportCorrection(correctedText ?? text),
+  };
 }

@@ -1,11 +1,12 @@
 import { flattenText } from '../../../utils/textBlocks';
 import type { SearchIndex } from '../buildSearchIndex';
 import { FIELD_WEIGHTS } from '../ranking/matchQuery';
-import type { RankedDocument } from '../ranking/rankDocuments';
+import type { ScoredDocument } from '../ranking/scoreDocuments';
 import type { TextSearch } from '../ranking/searchText';
 
 const SNIPPET_LENGTH = 100;
 const LEADING_LENGTH = 25;
+const MAX_BODY_STRENGTH = Math.fround(FIELD_WEIGHTS.summary);
 
 /** Cuts whole words from `text` around the character at `offset`. */
 function cutPassage(text: string, offset: number): string {
@@ -24,7 +25,7 @@ function cutPassage(text: string, offset: number): string {
 export function createSnippet(
   index: SearchIndex,
   search: TextSearch,
-  hit: RankedDocument,
+  hit: ScoredDocument,
 ): string | undefined {
   const { documentIndex, document, quotePosition = 0 } = hit;
   const { fields, fieldIndexes, offsets } = index.stream;
@@ -38,7 +39,7 @@ export function createSnippet(
     // A provision that matched by a search term needs no snippet: its title says the same in other words.
     const isShown = isAct
       ? phraseStrengths[index.titleFieldIndexes[documentIndex]!]! > 0
-      : documentStrengths[documentIndex]! > FIELD_WEIGHTS.summary + 0.01;
+      : documentStrengths[documentIndex]! > MAX_BODY_STRENGTH;
     if (isShown || bodyPositions[documentIndex] === 0) return;
     position = bodyPositions[documentIndex]!;
     maxWeight = weight;

@@ -1,24 +1,18 @@
 import type { SearchGroupKind } from '../../../types/search';
 import type { DocumentKind } from '../indexing/listDocuments';
-import { hasFullCoverage, type RankedDocument } from '../ranking/rankDocuments';
+import type { ScoredDocument } from '../ranking/scoreDocuments';
 
 export interface RankedGroup {
   kind: SearchGroupKind;
-  hits: RankedDocument[];
+  hits: ScoredDocument[];
 }
 
-export const MAX_GROUP_SIZE = 50;
+const MAX_GROUP_SIZE = 50;
 const MAX_PROCEDURAL_HITS_PER_ARTICLE = 2;
-
-export const CUTOFFS = {
-  /** A hit that lacks some words must have this share of them and this share of the best score. */
-  partialCoverage: 0.3,
-  partialScore: 0.6,
-  /** Outside the acts, a hit must have this share of the best score of its group. */
-  groupScore: 0.4,
-  /** A provision with this share of the best topic's score is shown before the topics. */
-  provisionScore: 0.5,
-};
+/** A hit must have this share of its group's best score. Acts are exempt: they are searched for any mention. */
+const MIN_GROUP_SCORE_SHARE = 0.4;
+/** A provision with this share of the best topic's score is shown before the topics. */
+const MIN_PROVISION_SCORE_SHARE = 0.4;
 
 const GROUP_KINDS: Record<DocumentKind, SearchGroupKind> = {
   trafficOffence: 'article',
@@ -37,31 +31,23 @@ const GROUP_KINDS: Record<DocumentKind, SearchGroupKind> = {
   topic: 'topic',
 };
 
-/** Drops the weak matches of `documents`, which are sorted best first, and groups the rest in display order. */
-export function groupDocuments(documents: RankedDocument[]): RankedGroup[] {
-  const bestScore = documents.find(({ document }) => document.kind !== 'topic')?.score ?? 0;
-  const isRelevant = (hit: RankedDocument) =>
-    hit.isPinned ||
-    hasFullCoverage(hit) ||
-    (hit.coverage >= CUTOFFS.partialCoverage && hit.score >= bestScore * CUTOFFS.partialScore);
+function canJoinGroup(hit: ScoredDocument, kind: SearchGroupKind, hits: ScoredDocument[]): boolean {
+  if (hits.length === MAX_GROUP_SIZE) return false;
+  if (hit.isPinned || kind === 'act') return true;
+  if (hit.score < hits[0]!.score * MIN_GROUP_SCORE_SHARE) return false;
+  if (hit.document.kind !== 'procedure') return true;
+  const articleHits = hits.filter(({ document }) => document.pageId === hit.document.pageId);
+  return articleHits.length < MAX_PROCEDURAL_HITS_PER_ARTICLE;
+}
 
-  const hitsByKind = new Map<SearchGroupKind, RankedDocument[]>();
-  for (const hit of documents.filter(isRelevant)) {
-    const { kind, pageId } = hit.document;
-    const hits = hitsByKind.get(GROUP_KINDS[kind]) ?? [];
-    if (hits.length === MAX_GROUP_SIZE) continue;
-    if (
-      GROUP_KINDS[kind] !== 'act' &&
-      !hit.isPinned &&
-      hit.score < (hits[0]?.score ?? 0) * CUTOFFS.groupScore
-    )
-      continue;
-    if (kind === 'procedure' && !hit.isPinned) {
-      const articleHits = hits.filter(({ document }) => document.pageId === pageId);
-      if (articleHits.length >= MAX_PROCEDURAL_HITS_PER_ARTICLE) continue;
-    }
-    hits.push(hit);
-    hitsByKind.set(GROUP_KINDS[kind], hits);
+/** Groups `documents`, which are sorted best first, in display order. */
+export function groupDocuments(documents: ScoredDocument[]): RankedGroup[] {
+  const hitsByKind = new Map<SearchGroupKind, ScoredDocument[]>();
+  for (const hit of documents) {
+    const kind = GROUP_KINDS[hit.document.kind];
+    const hits = hitsByKind.get(kind);
+    if (!hits) hitsByKind.set(kind, [hit]);
+    else if (canJoinGroup(hit, kind, hits)) hits.push(hit);
   }
 
   const groups = [...hitsByKind].map(([kind, hits]) => ({ kind, hits }));
@@ -69,6 +55,6 @@ export function groupDocuments(documents: RankedDocument[]): RankedGroup[] {
   const isTopicDemoted =
     first?.kind === 'topic' &&
     second &&
-    second.hits[0]!.score >= first.hits[0]!.score * CUTOFFS.provisionScore;
+    second.hits[0]!.score >= first.hits[0]!.score * MIN_PROVISION_SCORE_SHARE;
   return isTopicDemoted ? [second, first, ...others] : groups;
 }

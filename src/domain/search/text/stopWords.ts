@@ -13,7 +13,7 @@ export const STOP_WORDS: ReadonlySet<string> = new Set(
 );
 
 /** Words that frame a question or relate two others. They refine the order, and a hit need not contain them. */
-export const OPTIONAL_STEMS: ReadonlySet<string> = new Set(
+const OPTIONAL_STEMS = new Set(
   parseWordList(`
     что как какой каков кто кого кому где куда когда сколько скольки почему зачем чего такое можно может могут могу
     нужно нужен надо должен должна будет грозит делать значит означает обозначает выглядит
@@ -23,3 +23,10 @@ export const OPTIONAL_STEMS: ReadonlySet<string> = new Set(
 );
 
 export const NEGATION_STEM = stemWord('не');
+
+export type WordRole = 'required' | 'optional' | 'negation';
+
+export function getStemRole(stem: string): WordRole {
+  if (stem === NEGATION_STEM) return 'negation';
+  return OPTIONAL_STEMS.has(stem) ? 'optional' : 'required';
+}
