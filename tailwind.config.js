@@ -11,7 +11,7 @@ function defineFontSize(sizePoints, lineHeightPoints) {
 
 module.exports = {
   content: ['app', 'src/components', 'src/screens'].map((directory) =>
-    path.join(__dirname, directory, '**/*.tsx'),
+    path.join(__dirname, directory, '**/*.{ts,tsx}'),
   ),
   darkMode: 'class',
   presets: [require('nativewind/preset')],

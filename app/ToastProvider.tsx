@@ -1,8 +1,10 @@
 import { useCallback, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { Toast } from '../src/components/common/Toast';
 import { ToastContext } from '../src/contexts/ToastContext';
+
+const OVERLAY_STYLE = [StyleSheet.absoluteFill, { pointerEvents: 'none' }] as const;
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<{ message: string; sequenceNumber: number }>();
@@ -15,9 +17,12 @@ export function ToastProvider({ children }: PropsWithChildren) {
   return (
     <ToastContext value={showToast}>
       {children}
+      {/* Always mounted: KeyboardAvoidingView ignores a keyboard that was open before it mounted. */}
+      <KeyboardAvoidingView behavior="padding" style={OVERLAY_STYLE}><View className="flex-1">
       {toast && (
         <Toast key={toast.sequenceNumber} message={toast.message} onDismiss={() => setToast(undefined)} />
       )}
+</View></KeyboardAvoidingView>
     </ToastContext>
   );
 }

@@ -3,7 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { Appearance } from 'react-native';
 
@@ -29,8 +29,11 @@ async function copyText(text: string): Promise<void> {
 /** Creates the device's services and keeps the splash screen up until `hideSplashScreen`. */
 export function createDeviceServices(): Services {
   void preventAutoHideAsync();
+  // Android remounts the app when it recreates the activity. A second handle would share the native connection,
+  // which expo-sqlite closes as soon as the first handle is garbage-collected.
+  let database: Promise<SQLiteDatabase> | undefined;
   return {
-    openDatabase: () => openDatabaseAsync(DATABASE_NAME),
+    openDatabase: () => (database ??= openDatabaseAsync(DATABASE_NAME)),
     keyValueStore: AsyncStorage,
     linkOpener: deviceLinkOpener,
     clipboard: { copyText },

@@ -49,6 +49,9 @@ export const FONT_FAMILIES = {
   heavy: 'Inter_700Bold',
 };
 
+/** As a `style`, cancels the line height that a text size class sets on a phone. */
+export const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
+
 export const GUTTER = 16;
 export const CARD_RADIUS = 12;
 export const SHEET_RADIUS = 25;

@@ -1,6 +1,7 @@
 import { Text, type TextProps } from 'react-native';
 
 import { useAppTheme } from '../../styles/theme';
+import { NATURAL_LINE_HEIGHT } from '../../styles/tokens';
 
 // Tailwind finds class names by scanning the source, so each one is written out.
 const SIZE_CLASSES = {
@@ -54,6 +55,8 @@ export function AppText({
     <Text
       className={`${sizeClass} ${WEIGHT_CLASSES[weight]} ${TONE_CLASSES[tone]} ${className}`}
       maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
+      // A fixed line height never shrinks, so a rounding error in the frame would fit the font down to 4 points.
+      style={props.adjustsFontSizeToFit ? NATURAL_LINE_HEIGHT : undefined}
       {...props}
     />
   );

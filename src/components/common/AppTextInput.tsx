@@ -1,6 +1,7 @@
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { useAppTheme } from '../../styles/theme';
+import { NATURAL_LINE_HEIGHT } from '../../styles/tokens';
 
 export function AppTextInput({ className = '', ...props }: TextInputProps) {
   const { tokens, dark } = useAppTheme();
@@ -10,6 +11,8 @@ export function AppTextInput({ className = '', ...props }: TextInputProps) {
       cursorColor={tokens.accent}
       keyboardAppearance={dark ? 'dark' : 'light'}
       className={`min-w-0 text-primary ${className}`}
+      // With a line height, iOS draws a single-line input off centre and cuts off long text.
+      style={props.multiline ? undefined : NATURAL_LINE_HEIGHT}
       {...props}
     />
   );

@@ -1,9 +1,13 @@
-import { ScrollView, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHEET_RADIUS } from '../../styles/tokens';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
+
+const MAX_HEIGHT_RATIO = 0.9;
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -26,26 +30,33 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps) {
+  const insets = useSafeAreaInsets();
+  // In points: on iOS Paper applies a percentage to an inner layer, which clips the last button.
+  const maxHeight = (useWindowDimensions().height - insets.top - insets.bottom) * MAX_HEIGHT_RATIO;
+
+  // The dialog is centred in the window, where an open keyboard would cover its buttons.
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
+
   if (!isVisible) return null;
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel} style={{ borderRadius: SHEET_RADIUS, maxHeight: '90%' }}>
+      <Dialog visible onDismiss={onCancel} style={{ borderRadius: SHEET_RADIUS, maxHeight }}>
         <ScrollView>
-          <View className="gap-2 px-5 pb-5">
+          <View className="gap-2 px-5">
             <AppText role="heading" size="title" weight="heavy" className="text-center">
               {title}
             </AppText>
-            <AppText tone="secondary" className="pb-3 text-center">
+            <AppText tone="secondary" className="text-center">
               {message}
             </AppText>
-            <AppButton
-              variant={isDestructive ? 'danger' : 'filled'}
-              label={confirmLabel}
-              onPress={onConfirm}
-            />
-            <AppButton variant="outlined" label={cancelLabel} onPress={onCancel} />
           </View>
         </ScrollView>
+        <View className="gap-2 p-5">
+          <AppButton variant={isDestructive ? 'danger' : 'filled'} label={confirmLabel} onPress={onConfirm} />
+          <AppButton variant="outlined" label={cancelLabel} onPress={onCancel} />
+        </View>
       </Dialog>
     </Portal>
   );

@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 
 import { useAppTheme } from '../../styles/theme';
 import type { DatePickerProps } from '../../types/datePicker';
@@ -22,7 +22,10 @@ function AndroidDatePicker({ value, maximumDate, onSelect, onDismiss }: DatePick
       onDismiss,
     }),
   );
-  useEffect(() => openDialog(), []);
+  useEffect(() => {
+Keyboard.dismiss();
+openDialog();
+}, []);
   return null;
 }
 

@@ -16,7 +16,7 @@ function FieldFrame({ error, children }: { error?: string; children: ReactNode }
   return (
     <View className="gap-1">
       <View
-        className={`min-h-14 flex-row items-center rounded-card border ${error ? 'border-danger' : 'border-outline'}`}
+        className={`min-h-[59px] flex-row items-center rounded-card border ${error ? 'border-danger' : 'border-outline'}`}
       >
         {children}
       </View>

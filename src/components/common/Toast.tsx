@@ -14,7 +14,7 @@ export function Toast({ message, onDismiss }: { message: string; onDismiss: () =
       duration={DURATION_MS}
       onDismiss={onDismiss}
       wrapperStyle={{ bottom: BOTTOM_OFFSET }}
-      style={{ borderRadius: CARD_RADIUS, pointerEvents: 'none' }}
+      style={{ borderRadius: CARD_RADIUS }}
     >
       <AppText size="label" tone="inverse">
         {message}

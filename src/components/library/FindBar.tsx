@@ -34,7 +34,7 @@ export function FindBar({
         onSubmit={() => onMove(1)}
       />
       <View className="-mt-2.5 flex-row items-center pl-4 pr-1">
-        <AppText aria-live="polite" size="label" tone="secondary" className="flex-1">
+        <AppText accessibilityLiveRegion="polite" size="label" tone="secondary" className="flex-1">
           {matchCount > 0 ? `Абзац ${matchNumber} из ${matchCount}` : emptyStatus}
         </AppText>
         <IconButton

@@ -24,7 +24,10 @@ function measureColumn(cells: string[]) {
   };
 }
 
-/** A grid when every word fits its column; otherwise each row becomes a group of labelled values. */
+/**
+ * A grid when every word fits its column. Otherwise each row becomes a group of labelled values under its first
+ * cell, which is not repeated while it stays the same.
+ */
 export function TextTable({ rows, findHighlights, ...linkContext }: TextTableProps) {
   const availableWidth = useTextWidth() - PAGE_PADDING_WIDTH;
   const [header = [], ...bodyRows] = rows;
@@ -63,16 +66,23 @@ export function TextTable({ rows, findHighlights, ...linkContext }: TextTablePro
 
   return (
     <View className="rounded-card border border-border">
-      {bodyRows.map((row, rowIndex) => (
-        <View key={rowIndex} className={`gap-2 p-3 ${rowIndex === 0 ? '' : 'border-t border-border'}`}>
-          {row.map((cell, columnIndex) => (
-            <View key={columnIndex}>
-              <LinkedText {...getCellProps(header[columnIndex] ?? '')} size="caption" tone="secondary" />
+      {bodyRows.map(([rowTitle = '', ...cells], rowIndex) => (
+        <View key={rowIndex} className={`gap-1 p-3 ${rowIndex === 0 ? '' : 'border-t border-border'}`}>
+          {rowTitle !== bodyRows[rowIndex - 1]?.[0] && (
+            <View className="pb-1">
+              <LinkedText {...getCellProps(header[0] ?? '')} size="caption" tone="secondary" />
+              <LinkedText {...getCellProps(rowTitle)} size="label" weight="strong" />
+            </View>
+          )}
+          {cells.map((cell, cellIndex) => (
+            <View key={cellIndex} className="flex-row flex-wrap justify-between gap-x-3">
               <LinkedText
-                {...getCellProps(cell)}
+                {...getCellProps(header[cellIndex + 1] ?? '')}
                 size="label"
-                weight={columnIndex === 0 ? 'strong' : 'regular'}
+                tone="secondary"
+                className="shrink"
               />
+              <LinkedText {...getCellProps(cell)} size="label" className="shrink" />
             </View>
           ))}
         </View>

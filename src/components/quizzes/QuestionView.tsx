@@ -80,7 +80,7 @@ export function QuestionView({ question, optionOrder, answer, links, onChoose }:
       {answer && (
         <View className="gap-1 rounded-card bg-surface p-3.5">
           <AppText
-            aria-live="polite"
+            accessibilityLiveRegion="polite"
             size="heading"
             weight="heavy"
             tone={answer.correct ? 'success' : 'danger'}

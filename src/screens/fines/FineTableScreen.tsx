@@ -18,7 +18,7 @@ export function FineTableScreen() {
     <>
       <FineSortBar sort={sort} onSelect={table.selectSortKey} />
       <View className="flex-row flex-wrap items-center gap-x-4">
-        <AppText aria-live="polite" size="label" tone="secondary" className="grow">
+        <AppText accessibilityLiveRegion="polite" size="label" tone="secondary" className="grow">
           {rows.length} из {totalCount}
         </AppText>
         {table.canReset && <TextButton label="Сбросить" onPress={table.resetTable} />}

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { AppButton } from '../../components/common/AppButton';
 import { AppText } from '../../components/common/AppText';
 import { Card } from '../../components/common/Card';
@@ -66,7 +68,8 @@ export function SettingsScreen() {
         </Section>
         <Section title="Мои данные">
           <AppText size="label" tone="secondary">
-            Избранное, проверки и результаты тестов хранятся только на этом телефоне и никуда не отправляются.
+            Избранное, проверки и результаты тестов хранятся на этом телефоне: приложение их никуда не отправляет.
+{Platform.OS === 'ios' && ' Они входят в резервную копию iPhone, если она включена.'}
           </AppText>
           {unavailableMessage && <Notice tone="error" text={unavailableMessage} />}
           <AppButton
