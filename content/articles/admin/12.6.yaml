@@ -30,6 +30,7 @@ parts:
       - пассажир мотоцикла без шлема
       - камера на ремень
       - отстегнулся
+      - пассажир сзади без ремня
     sanctions:
       - subject: unspecified
         alternatives:

@@ -2,7 +2,7 @@ import type { SearchIndex } from '../buildSearchIndex';
 import { STOP_TERM_ID } from '../indexing/Vocabulary';
 import { stemWord } from '../text/stemWord';
 import { getStemRole, STOP_WORDS, type WordRole } from '../text/stopWords';
-import { listReadings, READING_WEIGHTS, type Reading } from './listReadings';
+import { listReadings, type Reading } from './listReadings';
 
 export interface QueryWord {
   text: string;
@@ -29,6 +29,7 @@ export interface ExpandedQuery {
 }
 
 const SYNONYM_WEIGHT = 0.93;
+const JOINED_WEIGHT = 0.95;
 const MAX_WORD_COUNT = 16;
 /** A shorter prefix has too many completions to look for them in bodies or to add their synonyms. */
 const MIN_SPECIFIC_PREFIX_LENGTH = 4;
@@ -59,7 +60,7 @@ function findJoinedReading(index: SearchIndex, word: QueryWord, nextWord?: Query
   const termId = index.vocabulary.findTermId(word.text + nextWord.text);
   const isNewTerm =
     termId !== undefined && termId !== STOP_TERM_ID && termId !== word.readings[0]?.termIds[0];
-  return isNewTerm ? { kind: 'exact', termIds: [termId], weight: READING_WEIGHTS.split } : undefined;
+  return isNewTerm ? { kind: 'exact', termIds: [termId], weight: JOINED_WEIGHT } : undefined;
 }
 
 /** Lists the synonyms of the phrases that start with `variant` and continue with the following words. */

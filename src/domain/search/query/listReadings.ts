@@ -14,7 +14,7 @@ export interface Reading {
   correction?: string;
 }
 
-export const READING_WEIGHTS = {
+const READING_WEIGHTS = {
   split: 0.95,
   completionOfUnknownWord: 0.9,
   completionOfKnownWord: 0.55,
@@ -26,6 +26,7 @@ export const READING_WEIGHTS = {
   nonKeyword: 0.8,
 };
 
+const MIN_PROMOTED_WEIGHT = 0.85;
 const MIN_TYPO_WORD_LENGTH = 4;
 const MIN_TWO_TYPO_WORD_LENGTH = 8;
 const MAX_TYPO_READING_COUNT = 6;
@@ -139,6 +140,16 @@ function removeDuplicates(readings: Reading[]): Reading[] {
   return [...readingsByKey.values()];
 }
 
+/** For a word that the content lacks: its likeliest correction or completion counts as the word itself. */
+function promoteBestGuess(readings: Reading[]): Reading[] {
+  const isGuess = ({ kind }: Reading) => kind !== 'related';
+  const maxWeight = readings.filter(isGuess).reduce((max, { weight }) => Math.max(max, weight), 0);
+  if (maxWeight < MIN_PROMOTED_WEIGHT) return readings;
+  return readings.map((reading) =>
+    isGuess(reading) ? { ...reading, weight: reading.weight / maxWeight } : reading,
+  );
+}
+
 function listNumberReadings({ vocabulary }: SearchIndex, number: string): Reading[] {
   const termIds = number.split(/[.,]/).map((segment) => vocabulary.words.termIds.get(segment));
   return termIds.every((termId) => termId !== undefined) ? [{ kind: 'exact', termIds, weight: 1 }] : [];
@@ -163,7 +174,7 @@ export function listReadings(index: SearchIndex, word: string, isLast: boolean):
   const isBeingTyped = isLast && completions.some(({ termIds }) => termIds[0]! < index.keywordCount);
   const corrections = isKnown || isBeingTyped ? [] : removeDuplicates(listCorrections(index, word, stem));
 
-  return removeDuplicates([
+  const readings = removeDuplicates([
     ...(termId === undefined ? [] : [{ kind: 'exact' as const, termIds: [termId], weight: 1 }]),
     ...completions,
     ...listSplits(index, word, isKeyword),
@@ -171,4 +182,5 @@ export function listReadings(index: SearchIndex, word: string, isLast: boolean):
     ...(isKeyword ? [] : listUnprefixed(index, stem)),
     ...corrections.slice(0, MAX_TYPO_READING_COUNT),
   ]);
+  return termId === undefined ? promoteBestGuess(readings) : readings;
 }

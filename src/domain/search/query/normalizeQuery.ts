@@ -31,12 +31,15 @@ export interface NormalizedQuery {
 
 /** Joins two neighbors that spell one known word: «евро протокол», «штраф стоянка». */
 function joinSplitWords(vocabulary: Vocabulary, text: string): string {
+  const { termIds } = vocabulary.words;
   return text.replace(/([а-я]+)[ -](?=([а-я]{3,}))/g, (match, head: string, tail: string) => {
     if (STOP_WORDS.has(head) || stemWord(head) === NEGATION_STEM) return match;
     const termId = vocabulary.findTermId(head + tail);
     const isNewTerm =
       termId !== undefined && termId !== STOP_TERM_ID && termId !== vocabulary.findTermId(head);
-    return isNewTerm && !STOP_WORDS.has(tail) ? head : match;
+    // Two real words are joined only into a form that the content has: «двух сторон» stays apart.
+    const isPlausible = termIds.has(head + tail) || !termIds.has(head) || !termIds.has(tail);
+    return isNewTerm && isPlausible && !STOP_WORDS.has(tail) ? head : match;
   });
 }
 

@@ -25,7 +25,7 @@ function getExcessKmh(text: string, [first, second]: number[]): number | undefin
   if (namesExcess && new RegExp(`(превы[а-я]+|скорост[а-я]+) на ${first}`).test(text)) return first;
 
   const [beforeFirst = '', beforeSecond = ''] = text.split(/\d+/);
-  const isBareComparison = /^\d+ (при|вместо|на|в зоне) \d+$/.test(text.trim());
+  const isBareComparison = /\d+ (при|вместо|в зоне) \d+$|^\d+ на \d+$/.test(text.trim());
   if (!isBareComparison && !namesExcess && !SPEED_PATTERN.test(text)) return undefined;
   if (LIMIT_PATTERN.test(beforeSecond) || beforeSecond === ' на ') return first - second;
   return LIMIT_PATTERN.test(beforeFirst) ? second - first : undefined;
