@@ -11,7 +11,7 @@ import type { Settings } from '../types/userData';
 import { useAppNavigation } from './useAppNavigation';
 
 export function useSettingsForm() {
-  const { settings, replaceSettings } = useSettings();
+  const { settings, updateSettings } = useSettings();
   const { userData, unavailableMessage } = useStorage();
   const { reloadFavorites } = useFavorites();
   const { clearRecentIds } = useRecents();
@@ -20,7 +20,7 @@ export function useSettingsForm() {
   const [isClearDialogOpen, setIsClearDialogOpen] = useState(false);
 
   function changeSettings(change: Partial<Settings>) {
-    replaceSettings({ ...settings, ...change }).catch(() => showToast(SAVE_FAILED_MESSAGE));
+    updateSettings(change).catch(() => showToast(SAVE_FAILED_MESSAGE));
   }
 
   async function clearUserData() {
@@ -32,7 +32,7 @@ export function useSettingsForm() {
       return;
     }
     await reloadFavorites();
-    await Promise.all([clearRecentIds(), replaceSettings(DEFAULT_SETTINGS)]).then(
+    await Promise.all([clearRecentIds(), updateSettings(DEFAULT_SETTINGS)]).then(
       () => showToast('Ваши данные удалены'),
       () => showToast('Записи удалены, но настройки и недавние разделы сбросить не удалось'),
     );
