@@ -26,6 +26,8 @@ export function useQuizRun({ drawnQuestions, initialAttempt, saveAttempt }: Quiz
   const [shown, setShown] = useState(() => ({ index: 0, at: clock.getNow() }));
   // A ref, because both taps of a double tap arrive before the next render.
   const lastAnsweredIndex = useRef(-1);
+  /** Includes an answer whose write has not ended. */
+  const latestAttempt = useRef(initialAttempt);
 
   const { question, optionOrder } = requireValue(
     drawnQuestions[shown.index],
@@ -61,13 +63,14 @@ export function useQuizRun({ drawnQuestions, initialAttempt, saveAttempt }: Quiz
     lastAnsweredIndex.current = shown.index;
     const now = clock.getNow();
     const isLate = attempt.timed && getSecondsLeft(shown.at, now) === 0;
-    void saveAnswer(recordAnswer(attempt, question, isLate ? null : chosen, now));
+    latestAttempt.current = recordAnswer(attempt, question, isLate ? null : chosen, now);
+    void saveAnswer(latestAttempt.current);
   }
 
   // If this write fails, the next launch marks the attempt as abandoned.
   const leaveDialogProps = useLeaveConfirmation(isInProgress, () => {
     lastAnsweredIndex.current = attempt.total;
-    return saveAttempt(abandonAttempt(attempt, clock.getNow())).catch(() => undefined);
+    return saveAttempt(abandonAttempt(latestAttempt.current, clock.getNow())).catch(() => undefined);
   });
   const secondsLeft = useQuestionTimer(shown.at, attempt.timed && !answer && !unsavedAttempt, () =>
     submitAnswer(null),

@@ -20,6 +20,11 @@ export function useQuizSetup() {
   const { stored, load, loadStateProps } = useStoredValue(listStatistics);
   useFocusEffect(load);
 
+  function startQuiz(quizOptions: QuizOptions) {
+    // The second tap of a double tap would replace the route's params, which draws a second attempt.
+    if (navigation.isFocused()) navigation.navigate('QuizRun', quizOptions);
+  }
+
   const statistics = stored.status === 'ready' ? stored.value : [];
   return {
     options,
@@ -30,8 +35,8 @@ export function useQuizSetup() {
     hasFailed: stored.status === 'failed',
     loadStateProps,
     changeOptions: (change: Partial<QuizOptions>) => setOptions({ ...options, ...change }),
-    startQuiz: () => navigation.navigate('QuizRun', options),
-    startMistakeReview: () => navigation.navigate('QuizRun', { ...options, category: 'mistakes' }),
+    startQuiz: () => startQuiz(options),
+    startMistakeReview: () => startQuiz({ ...options, category: 'mistakes' }),
     openHistory: () => navigation.navigate('QuizHistory'),
   };
 }
