@@ -39,7 +39,8 @@ export function useChecklistRun({ templateId, runId }: StackParamList['Checklist
         const initialRun = runId
           ? await checklistRuns.getRun(runId)
           : createRun(random.createId(), templateId, clock.getNow().toISOString());
-        return { initialRun, editor: new RunEditor(initialRun, (run) => checklistRuns.saveRun(run)) };
+        const saveRun = (run: ChecklistRun) => checklistRuns.saveRun(run);
+        return { initialRun, editor: new RunEditor(initialRun, saveRun, checklistRuns.editQueue) };
       },
       [clock, random, runId, templateId],
     ),

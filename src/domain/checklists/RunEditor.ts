@@ -1,6 +1,6 @@
 import type { ChecklistItem } from '../../types/practice';
 import type { ChecklistRun } from '../../types/userData';
-import { TaskQueue } from '../../utils/TaskQueue';
+import type { TaskQueue } from '../../utils/TaskQueue';
 import { updateRunAnswer, type AnswerUpdate } from './checklistRun';
 
 /**
@@ -8,12 +8,12 @@ import { updateRunAnswer, type AnswerUpdate } from './checklistRun';
  * or rejects; a note whose write failed goes out with the next write.
  */
 export class RunEditor {
-  private readonly queue = new TaskQueue();
   private readonly unsavedNotes = new Map<ChecklistItem, string>();
 
   constructor(
     private savedRun: ChecklistRun,
     private readonly saveRun: (run: ChecklistRun) => Promise<void>,
+    private readonly queue: TaskQueue,
   ) {}
 
   updateAnswer(item: ChecklistItem, update: AnswerUpdate): Promise<ChecklistRun> {

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import type { ChecklistRun, ChecklistRunSummary } from '../../types/userData';
-import type { Database } from './database';
+import { TaskQueue } from '../../utils/TaskQueue';
+import type { Database, SqlValue } from './database';
 import { parseStoredAnswers } from './parseStoredAnswers';
 
 const SUMMARY_COLUMNS = `id, template_id AS templateId, started_at AS startedAt, finished_at AS finishedAt, state,
@@ -17,15 +18,18 @@ const answerSchema = z.object({
 });
 
 export class ChecklistRunRepository {
+  /** The pending edits of the open run. Reads wait for them, so a screen opened next shows every edit. */
+  readonly editQueue = new TaskQueue();
+
   constructor(private readonly database: Database) {}
 
   /** Newest first. */
   listRuns(): Promise<ChecklistRunSummary[]> {
-    return this.database.getAllAsync(`SELECT ${SUMMARY_COLUMNS} FROM checklist_runs ORDER BY rowid DESC`, []);
+    return this.selectRows(`SELECT ${SUMMARY_COLUMNS} FROM checklist_runs ORDER BY rowid DESC`, []);
   }
 
   async getRun(id: string): Promise<ChecklistRun> {
-    const [row] = await this.database.getAllAsync<ChecklistRunSummary & { answers: string }>(
+    const [row] = await this.selectRows<ChecklistRunSummary & { answers: string }>(
       `SELECT ${SUMMARY_COLUMNS}, answers FROM checklist_runs WHERE id = ?`,
       [id],
     );
@@ -56,5 +60,9 @@ export class ChecklistRunRepository {
 
   async deleteRun(id: string): Promise<void> {
     await this.database.runAsync('DELETE FROM checklist_runs WHERE id = ?', [id]);
+  }
+
+  private selectRows<Row>(sql: string, params: SqlValue[]): Promise<Row[]> {
+    return this.editQueue.addTask(() => this.database.getAllAsync<Row>(sql, params));
   }
 }
