@@ -1,7 +1,7 @@
 import { useCatalog } from '../contexts/CatalogContext';
 import { getContentEntry } from '../data/getContentEntry';
 import { TRAFFIC_CHAPTER } from '../domain/fines/fineTable';
-import { getLowestFine, narrowSanctions } from '../domain/fines/sanctions';
+import { getLowestFine, isFineCameraOnly, narrowSanctions } from '../domain/fines/sanctions';
 import type { GuideResultNode } from '../types/guidance';
 import type { PenaltyCardModel } from '../types/views';
 import { formatSanctions } from '../utils/formatPenalty';
@@ -21,7 +21,7 @@ export function usePenaltyCards() {
     const { citation } = requireValue(getContentEntry(catalog, partId), `entry "${partId}"`);
     const sanctions = narrowSanctions(part.sanctions, condition, rulesetParams);
     const amountRubles = getLowestFine(sanctions);
-    const calculatorParams = { partId, isCameraRecorded: condition === 'camera' };
+    const calculatorParams = { partId, isCameraRecorded: isFineCameraOnly(sanctions) };
 
     return {
       part,

@@ -15,6 +15,14 @@ export function getLowestFine(sanctions: Sanction[]): number | undefined {
   return amounts.length > 0 ? Math.min(...amounts) : undefined;
 }
 
+/** True when the sanctions have a fine, and only for an offence recorded by camera. */
+export function isFineCameraOnly(sanctions: Sanction[]): boolean {
+  const fineAlternatives = sanctions
+    .flatMap(({ alternatives }) => alternatives)
+    .filter(({ penalties }) => penalties.some(({ kind }) => kind === 'fine'));
+  return fineAlternatives.length > 0 && fineAlternatives.every(({ condition }) => condition === 'camera');
+}
+
 function narrowSanction(
   sanction: Sanction,
   condition: SanctionCondition | 'notCamera',

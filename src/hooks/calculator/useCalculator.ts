@@ -4,7 +4,7 @@ import { useCatalog } from '../../contexts/CatalogContext';
 import { useDatePicker } from '../../contexts/DatePickerContext';
 import { getApplicableCircumstances } from '../../domain/fines/getApplicableCircumstances';
 import { parseAmount } from '../../domain/fines/parseAmount';
-import { getLowestFine } from '../../domain/fines/sanctions';
+import { getLowestFine, isFineCameraOnly } from '../../domain/fines/sanctions';
 import type { StackParamList } from '../../types/navigation';
 import { formatNumericDate } from '../../utils/dates';
 import { formatInteger, formatRubles } from '../../utils/formatNumbers';
@@ -57,6 +57,11 @@ export function useCalculator(params: StackParamList['Calculator']) {
       ? describeLimitation(dates.offenceDate, part.limitation)
       : [];
 
+  function selectPart(id: string) {
+    setPartId(id);
+    if (isFineCameraOnly(catalog.getPart(id)?.part.sanctions ?? [])) setIsCameraRecorded(true);
+  }
+
   function copyResult() {
     if (!input || !view) return;
     const inputLines = [
@@ -74,7 +79,7 @@ export function useCalculator(params: StackParamList['Calculator']) {
     },
     part,
     partEntry,
-    partPicker: usePartPicker(setPartId),
+    partPicker: usePartPicker(selectPart),
     clearPart: () => setPartId(undefined),
     dateFields,
     DatePicker: useDatePicker(),
