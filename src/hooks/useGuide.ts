@@ -34,6 +34,13 @@ export function useGuide(id: string) {
     setAnswers([...answers, answer]);
   }
 
+  function restartGuide() {
+    setAnswers([]);
+    setLimit('');
+    setMeasured('');
+    setIsSpeedSubmitted(false);
+  }
+
   const limitKmh = parseSpeed(limit);
   const measuredKmh = parseSpeed(measured);
   const speedForm: SpeedForm = {
@@ -56,6 +63,7 @@ export function useGuide(id: string) {
     guide,
     speedForm,
     addAnswer,
+    restartGuide,
     returnToStep: (stepIndex: number) => setAnswers(answers.slice(0, stepIndex)),
     links: useContentLinks(),
     createPenaltyCard: usePenaltyCards(),

@@ -20,12 +20,7 @@ export function GuideScreen({ route, navigation }: ScreenProps<'Guide'>) {
     choice: undefined,
     speed: <AppButton label="Далее" onPress={speedForm.submit} />,
     result: (
-      <AppButton
-        variant="outlined"
-        icon="restart"
-        label="Начать заново"
-        onPress={() => actions.returnToStep(0)}
-      />
+      <AppButton variant="outlined" icon="restart" label="Начать заново" onPress={actions.restartGuide} />
     ),
   };
 
