@@ -47,7 +47,8 @@ export function useFineTable() {
     selectSortKey,
     isFilterOpen,
     setIsFilterOpen,
-    canReset: filterCount > 0 || textFilter.query !== '' || sort !== DEFAULT_SORT,
+    canReset:
+      filterCount > 0 || textFilter.query !== '' || sort.key !== DEFAULT_SORT.key || sort.isDescending,
     resetTable,
     links: useContentLinks(),
   };
