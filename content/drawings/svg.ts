@@ -13,6 +13,7 @@ export const COLORS = {
   yellow: '#FFC20E',
   green: '#049140',
   orange: '#F57C00',
+  gray: '#808080',
   asphalt: '#55595E',
 } as const;
 
@@ -45,16 +46,42 @@ export function strokePath(
   return `<path d="${pathData}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="${cap}" stroke-linejoin="${join}"/>`;
 }
 
-/** Draws `text` centred on `centerX` in the bundled Inter. `scaleX` below 1 condenses it. */
-export function drawText(
-  text: string,
+/** Fills `pathData` and rounds its convex corners, which grows the shape by `radius`. */
+export function fillRoundedPath(pathData: string, color: string, radius: number): string {
+  return fillPath(pathData, color) + strokePath(pathData, color, 2 * radius, 'round');
+}
+
+/** Draws an unfilled circle whose stroke is centred on `radius`. */
+export function drawRing(x: number, y: number, radius: number, color: string, width: number): string {
+  return `<circle cx="${x}" cy="${y}" r="${radius}" fill="none" stroke="${color}" stroke-width="${width}"/>`;
+}
+
+/** Returns the path data of an axis-aligned ellipse, or of a circle when `radiusY` is omitted. */
+export function buildEllipsePath(
   centerX: number,
-  baselineY: number,
-  size: number,
-  fill: string,
-  scaleX = 1,
+  centerY: number,
+  radiusX: number,
+  radiusY = radiusX,
 ): string {
-  return `<text transform="translate(${centerX} ${baselineY}) scale(${scaleX} 1)" font-family="Inter" font-weight="700" font-size="${size}" text-anchor="middle" fill="${fill}">${text}</text>`;
+  const arc = `A${radiusX} ${radiusY} 0 0 1`;
+  const [left, right] = [centerX - radiusX, centerX + radiusX];
+  return `M${left} ${centerY}${arc} ${right} ${centerY}${arc} ${left} ${centerY}Z`;
+}
+
+/** Returns the path data of a rectangle with rounded corners. */
+export function buildRoundedRectanglePath(
+  x: number,
+  y: number,
+  width: number,
+  height: number,
+  radius: number,
+): string {
+  const [right, bottom] = [x + width, y + height];
+  const arc = `A${radius} ${radius} 0 0 1`;
+  return (
+    `M${x + radius} ${y} H${right - radius} ${arc} ${right} ${y + radius} V${bottom - radius} ${arc} ${right - radius} ${bottom} ` +
+    `H${x + radius} ${arc} ${x} ${bottom - radius} V${y + radius} ${arc} ${x + radius} ${y} Z`
+  );
 }
 
 /** Moves the origin of `body` to (`x`, `y`) and scales it. */
@@ -64,6 +91,11 @@ export function translateShape(body: string, x: number, y: number, scale = 1): s
 
 export function rotateShape(body: string, degrees: number, centerX = 0, centerY = 0): string {
   return `<g transform="rotate(${degrees} ${centerX} ${centerY})">${body}</g>`;
+}
+
+/** Scales `body` about the origin by a separate factor on each axis. */
+export function scaleShape(body: string, scaleX: number, scaleY: number): string {
+  return `<g transform="scale(${scaleX} ${scaleY})">${body}</g>`;
 }
 
 /** Reflects `body` across the vertical line at `axisX`. */

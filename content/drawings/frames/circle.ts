@@ -1,19 +1,29 @@
 // Round signs are 200 by 200, and their symbols use the same coordinates.
-import { drawRing } from '../pictograms/parts';
-import { clipShape, COLORS, drawCircle, type Drawing, drawRectangle, mirrorShape, rotateShape } from '../svg';
+import { drawText } from '../lettering';
+import {
+  buildEllipsePath,
+  clipShape,
+  COLORS,
+  drawCircle,
+  type Drawing,
+  drawRectangle,
+  drawRing,
+  mirrorShape,
+  repeatShape,
+  rotateShape,
+  strokePath,
+} from '../svg';
 
 const SIZE = 200;
 const CENTER = SIZE / 2;
-const FACE_RADIUS = 93;
+export const FACE_RADIUS = 93;
 const FIELD_RADIUS = 76;
 const SLASH_WIDTH = 12;
 const SLASH_MARGIN = 2;
 
 /** Keeps the part of `symbol` within `radius` of the centre. */
 function clipToRadius(symbol: string, radius: number): string {
-  const arc = `A${radius} ${radius} 0 0 1`;
-  const [left, right] = [CENTER - radius, CENTER + radius];
-  return clipShape(symbol, `M${left} ${CENTER}${arc} ${right} ${CENTER}${arc} ${left} ${CENTER}Z`);
+  return clipShape(symbol, buildEllipsePath(CENTER, CENTER, radius));
 }
 
 function drawRoundPlate(face: string): Drawing {
@@ -68,17 +78,26 @@ export function drawMandatoryEndCircle(symbol: string): Drawing {
   return drawMandatoryCircle(symbol + clipToRadius(stripe, FACE_RADIUS));
 }
 
-/** Five thin black lines through (100, 100), from the lower left to the upper right. */
-export function drawCancellationStripes(halfLength: number): string {
-  const stripes = [-2, -1, 0, 1, 2].map((index) =>
-    drawRectangle(CENTER - halfLength, CENTER - 1.5 + index * 6, 2 * halfLength, 3, COLORS.black),
+/** Five black lines `pitch` apart through (100, 100), from the lower left to the upper right. */
+export function drawCancellationStripes(halfLength: number, pitch: number): string {
+  const stripes = repeatShape(5, (index) =>
+    strokePath(
+      `M${CENTER - halfLength} ${CENTER + (index - 2) * pitch}h${2 * halfLength}`,
+      COLORS.black,
+      pitch / 2,
+    ),
   );
-  return rotateShape(stripes.join(''), -45, CENTER, CENTER);
+  return rotateShape(stripes, -45, CENTER, CENTER);
 }
 
 /** A white disc with black stripes that cancel `symbol`. */
 export function drawRestrictionEndCircle(symbol: string): Drawing {
   return drawRoundPlate(
-    symbol + drawCancellationStripes(96) + drawRing(CENTER, CENTER, 96.8, COLORS.black, 6.2),
+    symbol + drawCancellationStripes(96, 6) + drawRing(CENTER, CENTER, 96.8, COLORS.black, 6.2),
   );
+}
+
+/** The digits of a two-digit `speed`, sized to fill a round sign. */
+export function drawSpeedDigits(speed: number, color: string): string {
+  return drawText(String(speed), CENTER, 134, 94, color, 0.88);
 }

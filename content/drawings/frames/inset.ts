@@ -1,10 +1,9 @@
 // Round signs shown inside a larger sign, without their own white edge and outline.
-import { drawLabel } from '../pictograms/lettering';
-import { clipShape, COLORS, type Drawing, translateShape } from '../svg';
-import { drawProhibitoryCircle } from './circle';
+import { drawLabel } from '../lettering';
+import { buildEllipsePath, clipShape, COLORS, type Drawing, translateShape } from '../svg';
+import { drawProhibitoryCircle, FACE_RADIUS } from './circle';
 
-const FACE_RADIUS = 93;
-const FACE_OUTLINE = `M${-FACE_RADIUS} 0a${FACE_RADIUS} ${FACE_RADIUS} 0 1 0 ${2 * FACE_RADIUS} 0a${FACE_RADIUS} ${FACE_RADIUS} 0 1 0 ${-2 * FACE_RADIUS} 0Z`;
+const FACE_OUTLINE = buildEllipsePath(0, 0, FACE_RADIUS);
 
 /** Draws the coloured face of `roundSign` with the given centre and `radius`. */
 export function drawInsetSign(roundSign: Drawing, centerX: number, centerY: number, radius: number): string {
@@ -16,7 +15,8 @@ export function drawInsetSpeedLimit(speed: number, centerX: number, centerY: num
   const digits = drawLabel(String(speed), 100, 100, {
     color: COLORS.black,
     height: 70,
-    scaleX: speed < 100 ? 0.8 : 0.66,
+    scaleX: speed < 100 ? 0.88 : 0.74,
+    letterSpacingEm: 0.02,
   });
   return drawInsetSign(drawProhibitoryCircle(digits), centerX, centerY, radius);
 }

@@ -1,8 +1,5 @@
-import { clipShape, COLORS, type Drawing, fillPath, translateShape } from '../svg';
-import { buildRoundedRectanglePath } from './rectangle';
-
-const CORNER_RADIUS = 19;
-const BORDER_WIDTH = 4.75;
+import { COLORS, type Drawing, translateShape } from '../svg';
+import { drawRectangleSign } from './rectangle';
 
 type PlateSize = Pick<Drawing, 'width' | 'height'>;
 
@@ -19,12 +16,11 @@ export function drawPlate(
   { width, height }: PlateSize = PLATE_SIZES.wide,
   fieldColor: string = COLORS.white,
 ): Drawing {
-  const buildInsetPath = (inset: number) =>
-    buildRoundedRectanglePath(inset, inset, width - 2 * inset, height - 2 * inset, CORNER_RADIUS - inset);
-  const field = buildInsetPath(1);
-  const body =
-    fillPath(field, fieldColor) +
-    clipShape(translateShape(content, width / 2, height / 2), field) +
-    fillPath(buildInsetPath(0) + buildInsetPath(BORDER_WIDTH), COLORS.black);
-  return { width, height, body };
+  return drawRectangleSign(
+    width,
+    height,
+    fieldColor,
+    translateShape(content, width / 2, height / 2),
+    'thickBorder',
+  );
 }

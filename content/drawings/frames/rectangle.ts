@@ -1,83 +1,85 @@
-import { clipShape, COLORS, type Drawing, drawRectangle, strokePath } from '../svg';
+// Rectangular signs. Their content has its origin at the top left corner.
+import {
+  buildRoundedRectanglePath,
+  clipShape,
+  COLORS,
+  type Drawing,
+  drawRectangle,
+  fillPath,
+  strokePath,
+} from '../svg';
 
-const CORNER_RADIUS = 19;
-const FIELD_INSET = 11;
-const STANDARD_EDGE = { outlineWidth: 4, fieldInset: FIELD_INSET };
-const NARROW_EDGE = { outlineWidth: 2.4, fieldInset: 7 };
-const NARROW_SIGN_MAX_HEIGHT = 160;
-const PLATE_BORDER_WIDTH = 4;
-const END_STRIPE_WIDTH = 30;
-
-/** Returns the path data of a rectangle with rounded corners. */
-export function buildRoundedRectanglePath(
-  x: number,
-  y: number,
-  width: number,
-  height: number,
-  radius: number,
-): string {
-  const [right, bottom] = [x + width, y + height];
-  const arc = `A${radius} ${radius} 0 0 1`;
-  return (
-    `M${x + radius} ${y} H${right - radius} ${arc} ${right} ${y + radius} V${bottom - radius} ${arc} ${right - radius} ${bottom} ` +
-    `H${x + radius} ${arc} ${x} ${bottom - radius} V${y + radius} ${arc} ${x + radius} ${y} Z`
-  );
+/** The concentric bands around the field of a sign, from the outermost inward. */
+interface Frame {
+  cornerRadius: number;
+  bands: readonly (readonly [color: string, width: number])[];
 }
 
-function buildInsetPath(width: number, height: number, inset: number): string {
-  return buildRoundedRectanglePath(
-    inset,
-    inset,
-    width - 2 * inset,
-    height - 2 * inset,
-    CORNER_RADIUS - inset,
-  );
+const { black, blue, red, white } = COLORS;
+
+const FRAMES = {
+  wideEdge: {
+    cornerRadius: 19,
+    bands: [
+      [black, 4],
+      [white, 7],
+    ],
+  },
+  narrowEdge: {
+    cornerRadius: 15,
+    bands: [
+      [black, 2.4],
+      [white, 4.6],
+    ],
+  },
+  doubleBorder: {
+    cornerRadius: 16,
+    bands: [
+      [black, 2.4],
+      [white, 2.6],
+      [black, 3],
+    ],
+  },
+  thinBorder: { cornerRadius: 10, bands: [[black, 3.5]] },
+  thickBorder: { cornerRadius: 19, bands: [[black, 4.75]] },
+} satisfies Record<string, Frame>;
+
+function buildInsetPath(width: number, height: number, inset: number, cornerRadius: number): string {
+  return buildRoundedRectanglePath(inset, inset, width - 2 * inset, height - 2 * inset, cornerRadius - inset);
 }
 
-function fillInset(width: number, height: number, inset: number, color: string): string {
-  return drawRectangle(inset, inset, width - 2 * inset, height - 2 * inset, color, CORNER_RADIUS - inset);
+function sumBandWidths(bands: Frame['bands']): number {
+  return bands.reduce((sum, [, width]) => sum + width, 0);
 }
 
-/** A `fieldColor` sign with a white edge and a dark outline. Edge widths suit a longer side of 300. */
+/** A `fieldColor` sign whose frame covers any `content` outside the field. */
 export function drawRectangleSign(
   width: number,
   height: number,
   fieldColor: string,
   content: string,
+  frameName: keyof typeof FRAMES = 'narrowEdge',
 ): Drawing {
-  const { outlineWidth, fieldInset } = height > NARROW_SIGN_MAX_HEIGHT ? STANDARD_EDGE : NARROW_EDGE;
-  // The clip extends into the white edge, so that white content joins the edge without an antialiasing seam.
-  const body =
-    fillInset(width, height, 0, COLORS.black) +
-    fillInset(width, height, outlineWidth, COLORS.white) +
-    fillInset(width, height, fieldInset, fieldColor) +
-    clipShape(content, buildInsetPath(width, height, fieldInset - 0.75));
-  return { width, height, body };
+  const { cornerRadius, bands }: Frame = FRAMES[frameName];
+  const buildPath = (inset: number) => buildInsetPath(width, height, inset, cornerRadius);
+  // The field and the inner bands extend under the outermost band, which prevents antialiasing seams.
+  const innerOutline = buildPath(1);
+  const field = clipShape(drawRectangle(0, 0, width, height, fieldColor) + content, innerOutline);
+  const rings = bands.map(([color], index) => {
+    const outline = index === 0 ? buildPath(0) : innerOutline;
+    return fillPath(outline + buildPath(sumBandWidths(bands.slice(0, index + 1))), color);
+  });
+  return { width, height, body: field + rings.reverse().join('') };
 }
 
-/** A blue sign of 300 by 300. */
-export function drawSquareSign(content: string): Drawing {
-  return drawRectangleSign(300, 300, COLORS.blue, content);
+/** A sign of 300 by 300. */
+export function drawSquareSign(content: string, fieldColor: string = blue): Drawing {
+  return drawRectangleSign(300, 300, fieldColor, content, 'wideEdge');
 }
 
-/** A blue sign of 200 by 300 with a white panel. `symbol` has its origin at the centre of the 156 by 156 panel. */
-export function drawPanelSign(symbol: string, caption = ''): Drawing {
-  const panel = drawRectangle(22, 53, 156, 156, COLORS.white, 13);
-  return drawRectangleSign(
-    200,
-    300,
-    COLORS.blue,
-    `${panel}<g transform="translate(100 131)">${symbol}</g>${caption}`,
-  );
-}
-
-/** A white sign or plate with a black border. */
+/** A white sign with a single black border. */
 export function drawWhiteSign(width: number, height: number, content: string): Drawing {
-  const body =
-    fillInset(width, height, 0, COLORS.black) +
-    fillInset(width, height, PLATE_BORDER_WIDTH, COLORS.white) +
-    clipShape(content, buildInsetPath(width, height, PLATE_BORDER_WIDTH - 1));
-  return { width, height, body };
+  return drawRectangleSign(width, height, white, content, 'thinBorder');
 }
 
 /** A `fieldColor` sign with a black border inside its white edge. */
@@ -87,19 +89,20 @@ export function drawBorderedSign(
   fieldColor: string,
   content: string,
 ): Drawing {
-  const body =
-    fillInset(width, height, 0, COLORS.black) +
-    fillInset(width, height, 2, COLORS.white) +
-    fillInset(width, height, 5.5, COLORS.black) +
-    fillInset(width, height, 8.5, fieldColor) +
-    clipShape(content, buildInsetPath(width, height, 7.5));
-  return { width, height, body };
+  return drawRectangleSign(width, height, fieldColor, content, 'doubleBorder');
 }
 
 /** Returns `sign` crossed by the red corner-to-corner stripe that ends its effect. */
-export function addEndStripe(sign: Drawing, stripeWidth = END_STRIPE_WIDTH): Drawing {
+export function addEndStripe(sign: Drawing): Drawing {
   const { width, height } = sign;
-  const diagonal = `M${FIELD_INSET} ${height - FIELD_INSET} L${width - FIELD_INSET} ${FIELD_INSET}`;
-  const stripe = strokePath(diagonal, COLORS.red, stripeWidth, 'round');
-  return { ...sign, body: sign.body + clipShape(stripe, buildInsetPath(width, height, FIELD_INSET)) };
+  const isSquare = width === height;
+  const { cornerRadius, bands } = isSquare ? FRAMES.wideEdge : FRAMES.narrowEdge;
+  const inset = sumBandWidths(bands);
+  const stripe = strokePath(
+    `M${inset} ${height - inset}L${width - inset} ${inset}`,
+    red,
+    isSquare ? 32 : 26,
+    'round',
+  );
+  return { ...sign, body: sign.body + clipShape(stripe, buildInsetPath(width, height, inset, cornerRadius)) };
 }

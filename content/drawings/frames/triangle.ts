@@ -1,5 +1,4 @@
-import { fillRoundedPath } from '../pictograms/parts';
-import { clipShape, COLORS, type Drawing, fillPath, rotateShape } from '../svg';
+import { clipShape, COLORS, type Drawing, fillPath, fillRoundedPath, rotateShape } from '../svg';
 
 const WIDTH = 200;
 const HEIGHT = 178;

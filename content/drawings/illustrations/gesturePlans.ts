@@ -1,12 +1,12 @@
 // Who may go where under each signal of clause 6.10, on a crossroads seen from above.
-import { buildRoundedRectanglePath } from '../frames/rectangle';
+import { drawText } from '../lettering';
 import { HEADINGS } from '../pictograms/arrows';
 import {
+  buildRoundedRectanglePath,
   clipShape,
   COLORS,
   type Drawing,
   drawRectangle,
-  drawText,
   repeatShape,
   rotateShape,
   strokePath,

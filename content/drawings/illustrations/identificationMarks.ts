@@ -1,7 +1,6 @@
 // The marks of items 8 and 9 of the admission provisions. Coordinates are the millimetres of their descriptions.
+import { drawLabel, drawText } from '../lettering';
 import { drawCarFront } from '../pictograms/frontVehicles';
-import { drawLabel } from '../pictograms/lettering';
-import { fillRoundedPath } from '../pictograms/parts';
 import { drawChildren, drawWheelchair } from '../pictograms/people';
 import { drawCross } from '../pictograms/serviceSymbols';
 import {
@@ -10,8 +9,8 @@ import {
   drawCircle,
   type Drawing,
   drawRectangle,
-  drawText,
   fillPath,
+  fillRoundedPath,
   mirrorShape,
   repeatShape,
   rotateShape,
@@ -154,11 +153,7 @@ export const IDENTIFICATION_MARKS: Record<string, Drawing> = {
     blue,
     drawCircle(0, 0, 62.5, white) + drawCross(90, 25, red),
   ),
-  'illustration:mark-disabled': drawSquareMark(
-    150,
-    yellow,
-    translateShape(drawWheelchair(black, yellow), 0, 0, 1.2),
-  ),
+  'illustration:mark-disabled': drawSquareMark(150, yellow, translateShape(drawWheelchair(black), 0, 0, 1.2)),
   'illustration:mark-federal-guard': drawFederalGuardMark(),
   'illustration:mark-tow-link-flags': drawTowLinkFlags(),
 };

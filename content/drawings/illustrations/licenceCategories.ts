@@ -1,4 +1,5 @@
 // The categories and subcategories of article 25 of law 196-FZ.
+import { drawText } from '../lettering';
 import {
   drawBoxTrailer,
   drawCityBus,
@@ -8,7 +9,7 @@ import {
 } from '../pictograms/categoryVehicles';
 import { drawMoped, drawMotorcycle } from '../pictograms/cycles';
 import { drawBusSide, drawCarSide, drawTramSide, drawTruckSide } from '../pictograms/sideVehicles';
-import { COLORS, type Drawing, drawText, translateShape } from '../svg';
+import { COLORS, type Drawing, translateShape } from '../svg';
 import { PALETTE } from './palette';
 
 const WIDTH = 240;

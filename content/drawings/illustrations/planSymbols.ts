@@ -71,8 +71,8 @@ export function drawPedestrianArrow(halfLength: number): string {
 export function drawPedestrianBadge(mayCross: boolean): string {
   const color = mayCross ? permitted : red;
   const disc = drawCircle(0, 0, 25, white) + drawCircle(0, 0, 22.5, color);
-  if (mayCross) return disc + translateShape(drawPedestrian(white, color), 0, -1, 0.35);
-  const pedestrian = translateShape(drawPedestrian(graphite, white), 0, -0.5, 0.32);
+  if (mayCross) return disc + translateShape(drawPedestrian(white), 0, -1, 0.35);
+  const pedestrian = translateShape(drawPedestrian(graphite), 0, -0.5, 0.32);
   return disc + drawCircle(0, 0, 18.5, white) + pedestrian + strokePath('M-15 -15L15 15', red, 3.5);
 }
 

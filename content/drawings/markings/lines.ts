@@ -179,7 +179,7 @@ export const LINE_MARKINGS: Record<string, Drawing> = {
   ),
   'marking:1.17.1': drawAsphaltPatch(
     drawRightPavement(236),
-    strokePath(`M222 30H134${'l76 40l-76 40'.repeat(3)}H222`, yellow, 10, 'round'),
+    strokePath(`M230 24H140${'l56 42l-56 42'.repeat(3)}H230`, yellow, 10, 'round'),
   ),
   'marking:1.17.2': drawAsphaltPatch(
     drawTramTrack(),

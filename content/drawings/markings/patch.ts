@@ -1,6 +1,14 @@
 // Shared parts of the marking pictures. The viewer drives from the bottom of the patch to the top.
-import { buildRoundedRectanglePath } from '../frames/rectangle';
-import { clipShape, COLORS, type Drawing, drawRectangle, fillPath, mirrorShape, strokePath } from '../svg';
+import {
+  buildRoundedRectanglePath,
+  clipShape,
+  COLORS,
+  type Drawing,
+  drawRectangle,
+  fillPath,
+  mirrorShape,
+  strokePath,
+} from '../svg';
 
 export const PATCH_SIZE = 300;
 export const PATCH_CENTER = PATCH_SIZE / 2;

@@ -1,16 +1,16 @@
-import { buildRoundedRectanglePath } from '../frames/rectangle';
+import { drawLabel } from '../lettering';
 import { type ArrowStyle, drawArrow, drawCurvedArrow } from '../pictograms/arrows';
 import { drawBicycle } from '../pictograms/cycles';
-import { drawCarFront } from '../pictograms/frontVehicles';
-import { drawLabel } from '../pictograms/lettering';
-import { drawRing } from '../pictograms/parts';
+import { drawCarFront, drawElectricCar } from '../pictograms/frontVehicles';
 import { drawPedestrian, drawWheelchair } from '../pictograms/people';
 import { drawBicycleZoneScene } from '../pictograms/scenery';
-import { drawElectricCar } from '../pictograms/informationSymbols';
 import {
+  buildEllipsePath,
+  buildRoundedRectanglePath,
   COLORS,
   type Drawing,
   drawRectangle,
+  drawRing,
   fillPath,
   strokeDashedPath,
   strokePath,
@@ -59,11 +59,8 @@ function drawNarrowingWarning(): string {
 }
 
 function drawCameraOutline(): string {
-  const lens = [0, 19].map(
-    (inset) =>
-      `<ellipse cx="150" cy="172" rx="${58 - inset}" ry="${80 - inset}" fill="none" stroke="${white}" stroke-width="8"/>`,
-  );
-  return strokePath('M72 28H228V272H72ZM92 48H132V82H92Z', white, 8) + lens.join('');
+  const lens = buildEllipsePath(150, 172, 58, 80) + buildEllipsePath(150, 172, 39, 61);
+  return strokePath(`M72 28H228V272H72ZM92 48H132V82H92Z${lens}`, white, 8);
 }
 
 function drawBicycleZone(): string {
@@ -82,14 +79,14 @@ export const SYMBOL_MARKINGS: Record<string, Drawing> = {
     LANE_EDGES,
     fillPath('M92 260L136 40H164L208 260H182L173 210H127L118 260Z M132 180H168L150 82Z', white),
   ),
-  'marking:1.23.2': drawAsphaltPatch(centerShape(drawPedestrian(white, asphalt), 2.2)),
-  'marking:1.23.3': drawAsphaltPatch(centerShape(drawBicycle(white, asphalt), 2.4)),
+  'marking:1.23.2': drawAsphaltPatch(centerShape(drawPedestrian(white), 2.2)),
+  'marking:1.23.3': drawAsphaltPatch(centerShape(drawBicycle(white), 2.4)),
   'marking:1.24.1': drawAsphaltPatch(drawNarrowingWarning()),
   'marking:1.24.2': drawAsphaltPatch(
     drawRing(150, 150, 106, white, 16),
     drawLabel('50', 150, 150, { color: white, height: 92, scaleX: 0.8 }),
   ),
-  'marking:1.24.3': drawAsphaltPatch(PLATE_OUTLINE, centerShape(drawWheelchair(white, asphalt), 1.35)),
+  'marking:1.24.3': drawAsphaltPatch(PLATE_OUTLINE, centerShape(drawWheelchair(white), 1.35)),
   'marking:1.24.4': drawAsphaltPatch(drawCameraOutline()),
   'marking:1.24.5': drawAsphaltPatch(PLATE_OUTLINE, centerShape(drawElectricCar(white, asphalt), 1.5)),
   'marking:1.24.6': drawAsphaltPatch(drawBicycleZone()),

@@ -1,4 +1,5 @@
 import {
+  buildEllipsePath,
   clipShape,
   COLORS,
   type Drawing,
@@ -69,7 +70,7 @@ function drawOverpass(): string {
 }
 
 function drawBollard(): string {
-  const island = `<ellipse cx="150" cy="250" rx="112" ry="32" fill="${pavement}"/>`;
+  const island = fillPath(buildEllipsePath(150, 250, 112, 32), pavement);
   const bands = repeatShape(3, (index) =>
     fillPath(`M92 ${52 + 66 * index}a58 15 0 0 0 116 0v33a58 15 0 0 1 -116 0Z`, black),
   );

@@ -1,6 +1,6 @@
 // Animals facing left, centred on the origin in a 100 by 100 box.
-import { drawRectangle, fillPath, mirrorShape, strokePath, translateShape } from '../svg';
-import { drawWheel, fillRoundedPath } from './parts';
+import { drawRectangle, fillPath, fillRoundedPath, mirrorShape, strokePath, translateShape } from '../svg';
+import { drawWheel } from './wheel';
 
 function drawCowHead(color: string): string {
   const horn = fillPath('M5 -13Q11 -16 10.5 -24Q15.5 -17 12 -11Z', color);

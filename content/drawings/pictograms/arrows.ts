@@ -57,3 +57,12 @@ export function drawDoubleArrow(firstTip: Point, secondTip: Point, style: ArrowS
     drawArrow(interpolatePoint(0.51), firstTip, style) + drawArrow(interpolatePoint(0.49), secondTip, style)
   );
 }
+
+/** Three arrows that run counterclockwise on a circle of `radius`. Each shaft spans `sweepDegrees`. */
+export function drawRoundaboutArrows(radius: number, sweepDegrees: number, style: ArrowStyle): string {
+  const sweep = (sweepDegrees * Math.PI) / 180;
+  // The last segment continues the shaft under the head, which is turned inward to follow the circle.
+  const shaft = `M${radius * Math.cos(sweep)} ${radius * Math.sin(sweep)}A${radius} ${radius} 0 0 0 ${radius} 0l-0.7 -2`;
+  const arrow = drawCurvedArrow(shaft, [radius, 0], -17, style);
+  return [0, 120, 240].map((degrees) => rotateShape(arrow, degrees)).join('');
+}

@@ -1,6 +1,6 @@
 // Vehicles that only the licence categories need. Each faces left, is centred on x = 0 and stands on y = 0.
-import { drawCircle, drawRectangle, fillPath, repeatShape, strokePath } from '../svg';
-import { drawWheel, fillRoundedPath } from './parts';
+import { drawCircle, drawRectangle, fillPath, fillRoundedPath, repeatShape, strokePath } from '../svg';
+import { drawWheel } from './wheel';
 
 function drawWheels(positions: number[], radius: number, color: string, background: string): string {
   return positions.map((x) => drawWheel(x, -radius, radius, color, background)).join('');

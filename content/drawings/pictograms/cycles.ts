@@ -1,10 +1,9 @@
 // Two-wheeled vehicles facing left, centred on the origin and 100 wide.
-import { drawCircle, fillPath, strokePath } from '../svg';
-import { drawRing, fillRoundedPath } from './parts';
+import { drawCircle, drawRing, fillPath, fillRoundedPath, strokePath } from '../svg';
 
 /** 60 high. */
-export function drawBicycle(color: string, _background: string): string {
-  const wheels = drawRing(-32.5, 12.5, 16.2, color, 2.6) + drawRing(32.5, 12.5, 16.2, color, 2.6);
+export function drawBicycle(color: string): string {
+  const wheels = drawRing(-32.5, 12.5, 15.9, color, 3.2) + drawRing(32.5, 12.5, 15.9, color, 3.2);
   const frame = strokePath('M-16.5 -12H17L33.5 12.5H5.5L-19 -6M5.5 12.5L19.5 -18', color, 3.7, 'round');
   const fork = strokePath(
     'M-32.5 12.5L-28 9.5L-17 -12.5Q-15.5 -17 -19 -19C-24 -22 -22.5 -28 -17.5 -28H-8.5',
@@ -48,7 +47,7 @@ export function drawMoped(color: string, background: string): string {
 }
 
 /** A kick scooter; 78 high. */
-export function drawScooter(color: string, _background: string): string {
+export function drawScooter(color: string): string {
   const wheels = drawCircle(-37.3, 26.3, 12.7, color) + drawCircle(37.3, 26.3, 12.7, color);
   const stem = strokePath('M-37 26L-26 -34.5', color, 6, 'round');
   const grip = strokePath('M-24 -34.3H-18', color, 9.4, 'round');

@@ -1,29 +1,48 @@
-// Vehicles seen from the front or the rear, centred on the origin in a 100 by 100 box.
-import { COLORS, drawCircle, drawRectangle, fillPath, mirrorShape } from '../svg';
+// Vehicles seen from the front or the rear, centred on the origin.
+import {
+  COLORS,
+  drawCircle,
+  drawRectangle,
+  fillPath,
+  fillRoundedPath,
+  mirrorShape,
+  scaleShape,
+  strokePath,
+  translateShape,
+} from '../svg';
 
-/** The car without lamps; 100 wide and 88 high. */
-export function drawCarRear(color: string, background: string): string {
-  const cabin = fillPath('M-43 -11L-33.5 -40Q-32 -44 -28 -44H28Q32 -44 33.5 -40L43 -11Z', color);
-  const window = fillPath(
-    'M-37 -12L-29.5 -36.5Q-28.8 -38.5 -27 -38.5H27Q28.8 -38.5 29.5 -36.5L37 -12Z',
-    background,
-  );
-  const body = drawRectangle(-50, -12, 100, 33, color, 5);
-  const wheel = fillPath('M24 23.5H42V35A9 9 0 0 1 24 35Z', color);
-  return cabin + window + body + wheel + mirrorShape(wheel);
-}
-
-/** 100 wide and 92 high. */
-export function drawCarFront(color: string, background: string): string {
+function drawCarBody(color: string, background: string): string {
   const cabin = fillPath('M-44.5 -12L-34.5 -41.5Q-33 -46 -28.5 -46H28.5Q33 -46 34.5 -41.5L44.5 -12Z', color);
   const window = fillPath(
     'M-38.5 -13L-30 -38Q-29.3 -40 -27.5 -40H27.5Q29.3 -40 30 -38L38.5 -13Z',
     background,
   );
-  const body = drawRectangle(-50, -13, 100, 35, color, 5.5);
-  const lampAndWheel =
-    drawCircle(35, 1.5, 8.8, background) + fillPath('M26 25H44V37A9 9 0 0 1 26 37Z', color);
-  return cabin + window + body + lampAndWheel + mirrorShape(lampAndWheel);
+  const wheel = fillPath('M25 25H43V37A9 9 0 0 1 25 37Z', color);
+  return cabin + window + drawRectangle(-50, -13, 100, 35, color, 5.5) + wheel + mirrorShape(wheel);
+}
+
+/** 100 wide and 88 high. */
+export function drawCarRear(color: string, background: string): string {
+  return scaleShape(drawCarBody(color, background), 1, 88 / 92);
+}
+
+/** 100 wide and 92 high. */
+export function drawCarFront(color: string, background: string): string {
+  const lamp = drawCircle(35, 1.5, 8.8, background);
+  return drawCarBody(color, background) + lamp + mirrorShape(lamp);
+}
+
+/** 100 wide and 102 high. */
+export function drawTaxi(color: string, background: string): string {
+  const roofSign = fillRoundedPath('M-15 -46L-11 -54H11L15 -46Z', color, 2);
+  return translateShape(drawCarFront(color, background) + roofSign, 0, 5);
+}
+
+/** A car inside a charging cable, as on plate 8.4.3.1; 100 wide and 92 high. */
+export function drawElectricCar(color: string, background: string): string {
+  const cable = strokePath('M5 -41A41 41 0 1 1 -36 0V-20', color, 8);
+  const plug = drawRectangle(-50, -34, 28, 17, color, 3) + strokePath('M-44 -33V-46M-28 -33V-46', color, 3);
+  return cable + plug + translateShape(drawCarRear(color, background), 5, 0, 0.52);
 }
 
 /** 80 wide and 100 high. */
@@ -46,4 +65,21 @@ export function drawDangerousGoodsTruck(color: string): string {
   const axle = drawRectangle(-26, 39.5, 52, 3.5, color) + drawCircle(0, 41.2, 5.5, color);
   const wheel = drawRectangle(23, 32.5, 8.5, 17.5, color, 1);
   return load + platform + axle + wheel + mirrorShape(wheel);
+}
+
+/** 80 wide and 100 high. */
+export function drawBusRear(color: string, background: string): string {
+  const body = fillPath('M-40 -36Q-40 -50 -26 -50H26Q40 -50 40 -36V27Q40 32 35 32H-35Q-40 32 -40 27Z', color);
+  const window = fillPath(
+    'M-34 -35Q-34 -44 -25 -44H25Q34 -44 34 -35V-18Q34 -14 30 -14H-30Q-34 -14 -34 -18Z',
+    background,
+  );
+  const wheel = fillPath('M25 36H37V44A6 6 0 0 1 25 44Z', color);
+  return body + window + wheel + mirrorShape(wheel);
+}
+
+/** 80 wide and 100 high. */
+export function drawBusFront(color: string, background: string): string {
+  const lamp = drawCircle(27, 13, 6, background);
+  return drawBusRear(color, background) + lamp + mirrorShape(lamp);
 }

@@ -1,5 +1,5 @@
 // Each pictogram is centred on the origin and fits a 100 by 100 box.
-import { drawCircle, fillPath, rotateShape, strokePath, translateShape } from '../svg';
+import { drawCircle, drawRectangle, fillPath, rotateShape, strokePath, translateShape } from '../svg';
 
 /** Draws an egg-shaped head. A positive `tiltDegrees` turns the chin to the left. */
 function drawHead(x: number, y: number, scale: number, tiltDegrees: number, color: string): string {
@@ -11,7 +11,7 @@ function drawHead(x: number, y: number, scale: number, tiltDegrees: number, colo
 }
 
 /** Walks to the left; 56 wide and 100 high. */
-export function drawPedestrian(color: string, _background: string): string {
+export function drawPedestrian(color: string): string {
   const farArm = fillPath('M-10 -13.5V-3L-19 6A3.7 3.7 0 0 1 -24.3 0.8Z', color);
   const farLeg = fillPath('M7 7.5L27.4 43A4.6 4.6 0 0 1 19.4 47.6L0.3 14.2Z', color);
   const nearArm =
@@ -22,24 +22,28 @@ export function drawPedestrian(color: string, _background: string): string {
   return farArm + farLeg + fillPath(nearArm + nearLeg + chest, color) + drawHead(-1, -41, 1.02, 50, color);
 }
 
-function drawYoungerChild(color: string): string {
+/** Runs to the left with one arm raised; 75 wide and 100 high. */
+export function drawPlayingChild(color: string): string {
   const farArm = fillPath(
     'M-33.5 2.5L-30.3 8L-39.5 13.4Q-42 14.8 -43.5 12.3L-49.5 2A3.3 3.3 0 0 1 -43.8 -1.3L-39.6 6Z',
     color,
   );
-  const farLeg = fillPath('M-13.5 16.5L-7.8 26.5H-3V34H-10.5Q-12.3 34 -13.3 32.4L-20 20.5Z', color);
+  const farLeg = fillPath(
+    'M-13.5 16.5L-7.8 26.5H0.5A3.75 3.75 0 0 1 0.5 34H-10.5Q-12.3 34 -13.3 32.4L-20 20.5Z',
+    color,
+  );
   const raisedArm = 'M-30 -2L-15.4 -28.2A3.3 3.3 0 0 1 -9.6 -25L-20.5 -5';
   const nearLeg =
     'L-13 8Q-11 12 -14.5 14L-25.5 20.5L-37 40.5A4 4 0 0 1 -44 36.5L-32 16.3Q-31.2 15 -30 14.3L-24.5 11';
   const chest = 'L-30 1.5Q-31 -0.2 -30 -2Z';
-  return (
-    farArm + farLeg + fillPath(raisedArm + nearLeg + chest, color) + drawHead(-33.5, -15.5, 0.88, 22, color)
-  );
+  const child =
+    farArm + farLeg + fillPath(raisedArm + nearLeg + chest, color) + drawHead(-33.5, -15.5, 0.88, 22, color);
+  return translateShape(child, 31, -8.5, 1.38);
 }
 
 function drawOlderChild(color: string): string {
   const farArm = fillPath(
-    'M5 -15.5L9 -8.5L2.5 2.8Q0.8 5.4 -2 3.8L-15.3 -4A3.6 3.6 0 0 1 -11.7 -10.3L-1.7 -4.4Z',
+    'M5 -15.5L9 -8.5L2.5 2.8Q0.8 5.4 -2 3.8L-12.7 -2.5A3.6 3.6 0 0 1 -9.1 -8.8L-1.7 -4.4Z',
     color,
   );
   const farLeg = fillPath('M29 6.5L35 16.5L46 10L50 17L35 25.7Q32 27.4 30.3 24.5L22 10.5Z', color);
@@ -50,8 +54,10 @@ function drawOlderChild(color: string): string {
 }
 
 /** Two children running to the left; 100 wide and 86 high. */
-export function drawChildren(color: string, _background: string): string {
-  return drawYoungerChild(color) + drawOlderChild(color);
+export function drawChildren(color: string, background: string): string {
+  const youngerChild = translateShape(drawPlayingChild(color), -22.5, 6.2, 0.725);
+  const gapBehindLeg = drawRectangle(-3, 25, 9, 10, background);
+  return youngerChild + gapBehindLeg + drawOlderChild(color);
 }
 
 /** Digs a heap on the right; 100 wide and 88 high. */
@@ -68,7 +74,7 @@ export function drawRoadWorker(color: string): string {
 }
 
 /** Faces right; 86 wide and 100 high. */
-export function drawWheelchair(color: string, _background: string): string {
+export function drawWheelchair(color: string): string {
   const head = drawCircle(-19, -41, 9, color);
   const body = strokePath('M-18.5 -36L-14.5 4H14.5L27.5 31L41 25', color, 7.6);
   const arm = strokePath('M-16 -11H8', color, 6.4);

@@ -1,8 +1,11 @@
 // Symbols of the supplementary plates, in the coordinates of a 268 by 134 plate with its centre at the origin.
+import { drawLabel } from '../lettering';
 import {
+  buildEllipsePath,
   COLORS,
   drawCircle,
   drawRectangle,
+  drawRing,
   fillPath,
   mirrorShape,
   repeatShape,
@@ -10,12 +13,11 @@ import {
   strokePath,
   translateShape,
 } from '../svg';
-import { drawLabel } from './lettering';
-import { drawRing, drawWheel, fillRoundedPath } from './parts';
 import { drawPlug } from './serviceSymbols';
 import { drawCarSide } from './sideVehicles';
+import { drawWheel } from './wheel';
 
-const { black, red, white } = COLORS;
+const { black, green, red, white } = COLORS;
 
 /** Black plate lettering centred on (`x`, `centerY`). `height` is that of a capital letter. */
 export function drawPlateText(
@@ -32,6 +34,12 @@ export function drawPlateText(
 export function drawHolidayStar(): string {
   const ray = fillPath('M-4 0L-13 -48Q0 -52 13 -48L4 0Z', red);
   return repeatShape(6, (index) => rotateShape(ray, 60 * index));
+}
+
+/** The number of an emission class in a green oval; 210 wide and 110 high. */
+export function drawEmissionClass(emissionClass: number): string {
+  const oval = fillPath(buildEllipsePath(0, 0, 105, 55) + buildEllipsePath(0, 0, 91, 43), green);
+  return oval + drawPlateText(String(emissionClass), 0, 0, 60, 0.95);
 }
 
 /** The crossed hammers of working days; 102 high. */
@@ -57,7 +65,7 @@ export function drawCoins(): string {
   const drawCoin = (value: string, x: number, radius: number, textX: number, textHeight: number) =>
     drawCircle(x, 0, radius, white) +
     drawRing(x, 0, radius, black, 2.6) +
-    drawPlateText(value, textX, 0, textHeight, 0.76);
+    drawLabel(value, textX, 0, { color: black, height: textHeight, letterSpacingEm: 0.01 });
   return drawCoin('20', 59, 50, 61, 48) + drawCoin('15', -23, 39, -20, 41) + drawCoin('10', -82, 33, -82, 33);
 }
 
@@ -94,20 +102,15 @@ export function drawRainCloud(): string {
 }
 
 export function drawTowTruck(): string {
-  const truck = drawRectangle(-134, -8, 79, 29, black) + drawWheel(-80, 22, 12, black, white);
+  const truck = drawRectangle(-134, -8, 79, 29, black) + drawWheel(-80, 23, 12.5, black, white);
   const crane =
     strokePath('M-66 -8V-46', black, 7, 'round') +
-    strokePath('M-112 -7L-66 -41L-22 8H3', black, 4.5, 'round');
-  const car = translateShape(rotateShape(drawCarSide(black, white), 21), 40, -12, 1.3);
+    strokePath('M-112 -7L-66 -41L-22 8.5H4', black, 4.5, 'round');
+  const car = translateShape(rotateShape(drawCarSide(black, white), 20), 40, -10.5, 1.3);
   return truck + car + crane + strokePath('M-134 37H134', black, 3.5);
 }
 
 export function drawChargingCable(): string {
   const cable = strokePath('M-107 22C-74 24 -76 -23 -43 -23C-22 -23 -16 -2 12 -2', black, 11);
   return cable + translateShape(drawPlug(), 60, -2);
-}
-
-/** The roof sign of a taxi, for `drawCarFront` at the origin. */
-export function drawTaxiRoofSign(): string {
-  return fillRoundedPath('M-15 -46L-11 -54H11L15 -46Z', black, 2);
 }

@@ -1,13 +1,16 @@
-import { drawRectangle, fillPath, mirrorShape, strokePath, translateShape } from '../svg';
+// Landscapes and street scenes.
+import { COLORS, drawRectangle, fillPath, mirrorShape, strokePath, translateShape } from '../svg';
 import { drawBicycle } from './cycles';
-import { drawPlayingChild } from './figures';
 import { drawCarFront } from './frontVehicles';
-import { drawPedestrian } from './people';
+import { drawPedestrian, drawPlayingChild } from './people';
 
 /** Two carriageways under a bridge, in the coordinates of a 200 by 300 sign. */
 export function drawMotorway(color: string): string {
-  const leftHalf = fillPath('M17 291L65 108H95L88 291Z M74 78L88 9H96.5L95 78Z M34 97H54L47 120H34Z', color);
-  return leftHalf + mirrorShape(leftHalf, 100) + drawRectangle(9, 87, 182, 12, color);
+  const leftHalf = fillPath(
+    'M15 294L65 108H95L88 294Z M74 78L88.5 6H96.5L95 78Z M34 97H54L47 120H34Z',
+    color,
+  );
+  return leftHalf + mirrorShape(leftHalf, 100) + drawRectangle(6, 87, 188, 12, color);
 }
 
 /** The silhouette of a settlement, centred on the origin; 100 wide and 27 high. */
@@ -20,23 +23,30 @@ export function drawSkyline(color: string): string {
   return fillPath(`M-50 13.5${cottage}${church}${hall}${house}${tower}Z`, color);
 }
 
-/** Centred on the origin; 64 wide and 100 high. */
-export function drawFirTree(color: string): string {
-  const leftHalf = fillPath(
-    'M0.4 -50Q-5 -33 -16 -22L-8 -22Q-13 -6 -25 5L-13 5Q-19 23 -32 36L-5 35V50H0.4Z',
-    color,
+/** `drawSkyline` crossed out by a red stripe along `stripePath`. */
+export function drawCrossedSkyline(stripePath: string, stripeWidth: number): string {
+  return (
+    drawSkyline(COLORS.black) +
+    strokePath(stripePath, COLORS.white, 1.5 * stripeWidth) +
+    strokePath(stripePath, COLORS.red, stripeWidth, 'round')
   );
-  return leftHalf + mirrorShape(leftHalf);
+}
+
+/** A leaning fir, centred on the origin; 72 wide and 100 high. */
+export function drawFirTree(color: string): string {
+  const rightBoughs = 'M-22 -50Q-14 -39 -3 -34L-10 -31Q0 -13 18 -5L3 0Q18 19 36 27Q21 36 5 36V50H-10V36';
+  const leftBoughs = 'Q-24 36 -36 31Q-23 21 -18 5L-33 6Q-22 -9 -20 -24L-28 -25Q-22 -37 -22 -50Z';
+  return fillPath(rightBoughs + leftBoughs, color);
 }
 
 /** The symbols of a bicycle zone, in the coordinates of a 226 by 300 sign. */
 export function drawBicycleZoneScene(color: string, background: string): string {
   return [
-    strokePath('M157 9V111H217', color, 3),
-    translateShape(drawFirTree(color), 187, 61, 0.64),
-    translateShape(drawPlayingChild(color, background), 64, 72, 0.5),
-    translateShape(drawPedestrian(color, background), 112, 64, 0.64),
-    translateShape(drawCarFront(color, background), 95, 148, 0.6),
-    translateShape(drawBicycle(color, background), 110, 235, 1.32),
+    strokePath('M158 7V112H219', color, 3),
+    translateShape(drawFirTree(color), 189, 62, 0.6),
+    translateShape(drawPlayingChild(color), 66, 73, 0.47),
+    translateShape(drawPedestrian(color), 112, 66, 0.62),
+    translateShape(drawCarFront(color, background), 95, 150, 0.6),
+    translateShape(drawBicycle(color), 110, 235, 1.34),
   ].join('');
 }

@@ -4,13 +4,15 @@ import {
   drawCircle,
   drawRectangle,
   fillPath,
+  fillRoundedPath,
   mirrorShape,
   repeatShape,
+  scaleShape,
   strokePath,
   translateShape,
 } from '../svg';
 import { drawCarRear } from './frontVehicles';
-import { fillRoundedPath } from './parts';
+import { drawFirTree } from './scenery';
 
 const { black, red, white } = COLORS;
 
@@ -51,15 +53,11 @@ export function drawCarWash(): string {
   return translateShape(showerHead + jets + mirrorShape(jets) + centerJet + car, -2, 0);
 }
 
-/** Upright and centred on the origin, with the earpiece and the mouthpiece facing left; 150 high. */
+/** Upright and centred on the origin, with the earpiece and the mouthpiece facing left; 146 high. */
 export function drawHandset(): string {
-  const grip = fillPath(
-    'M-24 -69C6 -86 22 -52 22 0S6 86 -24 69L-9 42C-4 38 -5 22 -5 0S-4 -38 -9 -42Z',
-    black,
-  );
-  const earpiece = fillRoundedPath('M-28 -64L-15.5 -41.5L-22 -38L-34.5 -60Z', black, 2.5);
-  const mouthpiece = fillRoundedPath('M-28 64L-15.5 41.5L-22 38L-34.5 60Z', black, 2.5);
-  return grip + earpiece + mouthpiece;
+  const upperGrip = fillPath('M-22 -70C6 -84 23 -48 23 0.5H-5C-5 -14 -5 -26 -7 -35Q-8.5 -41 -12 -41Z', black);
+  const earpiece = fillRoundedPath('M-26 -65.5L-17.2 -41.5L-25.5 -38.5L-34 -62Z', black, 2.5);
+  return upperGrip + earpiece + scaleShape(upperGrip + earpiece, 1, -1);
 }
 
 export function drawCutlery(): string {
@@ -88,11 +86,9 @@ export function drawTent(): string {
 }
 
 export function drawRestArea(): string {
-  const rightBoughs = 'M-9 -58Q0 -45 14 -39L5 -35Q17 -14 39 -5L21 1Q38 24 60 34Q42 45 23 45V61H5V45';
-  const leftBoughs = 'Q-12 45 -26 38Q-10 27 -4 8L-22 9Q-9 -9 -7 -27L-16 -28Q-9 -42 -9 -58Z';
   const bench =
     strokePath('M-66 39H-40', black, 5, 'round') + strokePath('M-59 39L-64 61M-47 39L-42 61', black, 4);
-  return fillPath(rightBoughs + leftBoughs, black) + bench;
+  return translateShape(drawFirTree(black), 17, 1.5, 1.19) + bench;
 }
 
 export function drawSwimmer(): string {

@@ -1,6 +1,15 @@
 // Vehicles facing left, centred on the origin and 100 wide.
-import { drawCircle, drawRectangle, fillPath, mirrorShape, strokePath } from '../svg';
-import { drawRing, drawWheel, fillRoundedPath } from './parts';
+import {
+  drawCircle,
+  drawRectangle,
+  drawRing,
+  fillPath,
+  fillRoundedPath,
+  mirrorShape,
+  strokePath,
+  translateShape,
+} from '../svg';
+import { drawWheel } from './wheel';
 
 /** 52 high. */
 export function drawCarSide(color: string, background: string): string {
@@ -10,9 +19,9 @@ export function drawCarSide(color: string, background: string): string {
   return body + window + wheels.join('');
 }
 
-/** 60 high. The cargo box is centred on (17.5, -10). */
-export function drawTruckSide(color: string, background: string): string {
-  const cargoBox = fillPath('M-15 9.5V-25Q-15 -30 -10 -30H45Q50 -30 50 -25V9.5Z', color);
+/** 60 high with the default `boxTop`. The cargo box spans x from -15 to 50 and y from `boxTop` to 9.5. */
+export function drawTruckSide(color: string, background: string, boxTop = -30): string {
+  const cargoBox = fillPath(`M-15 9.5V${boxTop + 5}q0 -5 5 -5H45q5 0 5 5V9.5Z`, color);
   const cab = fillPath(
     'M-50 17V1L-41 -13Q-39.5 -15 -37 -15H-22Q-18 -15 -18 -11V12.5H50V21.5H-45.5Q-50 21.5 -50 17Z',
     color,
@@ -20,6 +29,11 @@ export function drawTruckSide(color: string, background: string): string {
   const window = fillRoundedPath('M-42.5 -2L-37 -10.5H-24.5V-2Z', background, 1.6);
   const wheels = [-30, 30].map((x) => drawWheel(x, 21.5, 8.5, color, background));
   return cargoBox + cab + window + wheels.join('');
+}
+
+/** The truck with the lower cargo box of plates and zone signs; 52 high. The box is centred on (17.5, -10). */
+export function drawLowTruckSide(color: string, background: string): string {
+  return translateShape(drawTruckSide(color, background, -22), 0, -4);
 }
 
 /** 48 high. */

@@ -1,22 +1,13 @@
-import { drawMandatoryCircle, drawMandatoryEndCircle } from '../frames/circle';
+import { drawMandatoryCircle, drawMandatoryEndCircle, drawSpeedDigits } from '../frames/circle';
+import { drawInsetSign } from '../frames/inset';
 import { drawWhiteSign } from '../frames/rectangle';
-import { drawArrow, drawCurvedArrow, HEADINGS } from '../pictograms/arrows';
+import { drawArrow, drawCurvedArrow, drawRoundaboutArrows, HEADINGS } from '../pictograms/arrows';
 import { drawBicycle } from '../pictograms/cycles';
 import { drawDangerousGoodsTruck } from '../pictograms/frontVehicles';
 import { drawPedestrian } from '../pictograms/people';
-import { drawRoundaboutArrows } from '../pictograms/regulatorySymbols';
-import {
-  COLORS,
-  drawCircle,
-  type Drawing,
-  drawRectangle,
-  drawText,
-  mirrorShape,
-  rotateShape,
-  translateShape,
-} from '../svg';
+import { COLORS, type Drawing, drawRectangle, mirrorShape, rotateShape, translateShape } from '../svg';
 
-const { black, blue, white } = COLORS;
+const { black, white } = COLORS;
 const CENTER = 100;
 const ARROW_STYLE = { color: white, shaftWidth: 19, headWidth: 51, headLength: 44 };
 
@@ -30,15 +21,15 @@ const RIGHT_FORK = drawCurvedArrow('M100 194V110Q100 87 123 87H135', [135, 87], 
 const KEEP_RIGHT = drawArrow([33.5, 33.5], [151, 151], ARROW_STYLE);
 const PASS_ON_RIGHT = drawArrow([107, 68], [169, 130], ARROW_STYLE);
 const ROUNDABOUT = rotateShape(
-  drawRoundaboutArrows(58, 57, { ...ARROW_STYLE, shaftWidth: 18, headWidth: 58, headLength: 49 }),
-  -45,
+  drawRoundaboutArrows(56, 60, { ...ARROW_STYLE, shaftWidth: 18, headWidth: 57, headLength: 47 }),
+  -43,
 );
 
-const BICYCLE = drawBicycle(white, blue);
-const PEDESTRIAN = drawPedestrian(white, blue);
+const BICYCLE = drawBicycle(white);
+const PEDESTRIAN = drawPedestrian(white);
 const CYCLE_PATH = translateShape(BICYCLE, CENTER, 98, 1.44);
 const SHARED_PATH = translateShape(PEDESTRIAN, 101, 59, 0.88) + translateShape(BICYCLE, CENTER, 144, 0.94);
-const MINIMUM_SPEED = drawText('50', CENTER, 134, 94, white, 0.88);
+const MINIMUM_SPEED = drawSpeedDigits(50, white);
 
 function drawDividedPath(bicycleSide: 'left' | 'right'): string {
   const direction = bicycleSide === 'left' ? -1 : 1;
@@ -48,9 +39,9 @@ function drawDividedPath(bicycleSide: 'left' | 'right'): string {
 }
 
 function drawDangerousGoodsRouteSign(arrow: string): Drawing {
-  const disc = drawCircle(0, 0, 93, blue) + translateShape(arrow, -CENTER, -CENTER);
+  const disc = drawInsetSign(drawMandatoryCircle(arrow), CENTER, 226, 46.5);
   const truck = translateShape(drawDangerousGoodsTruck(black), CENTER, 97, 1.18);
-  return drawWhiteSign(200, 300, truck + translateShape(disc, CENTER, 226, 0.5));
+  return drawWhiteSign(200, 300, truck + disc);
 }
 
 export const MANDATORY_SIGNS: Record<string, Drawing> = {

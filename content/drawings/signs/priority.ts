@@ -1,12 +1,12 @@
 import { drawCancellationStripes, drawProhibitoryCircle } from '../frames/circle';
 import { drawSquareSign } from '../frames/rectangle';
 import { drawInvertedTriangle, drawWarningTriangle } from '../frames/triangle';
+import { drawText } from '../lettering';
 import { drawArrow } from '../pictograms/arrows';
 import {
   COLORS,
   type Drawing,
   drawRectangle,
-  drawText,
   fillPath,
   mirrorShape,
   rotateShape,
@@ -29,7 +29,7 @@ function drawMainRoadSign(overlay = ''): Drawing {
     drawDiamond(142, 7.5, white) +
     drawDiamond(136.5, 5, black) +
     drawDiamond(130.5, 3, white);
-  const field = drawDiamond(88, 7, black) + drawDiamond(83, 4.5, yellow);
+  const field = drawDiamond(92, 10, black) + drawDiamond(87.5, 8, yellow);
   return { width: SIZE, height: SIZE, body: plate + field + overlay };
 }
 
@@ -69,7 +69,7 @@ const BACKWARD_BRANCH = 'M103 110L144 149';
 
 export const PRIORITY_SIGNS: Record<string, Drawing> = {
   'sign:2.1': drawMainRoadSign(),
-  'sign:2.2': drawMainRoadSign(drawCancellationStripes(67)),
+  'sign:2.2': drawMainRoadSign(drawCancellationStripes(67, 4.6)),
   'sign:2.3.1': drawJunctionSign('M62 103H138'),
   'sign:2.3.2': drawJunctionSign(SQUARE_BRANCH),
   'sign:2.3.3': drawJunctionSign(SQUARE_BRANCH, 'left'),

@@ -4,7 +4,9 @@ import {
   drawRestrictionEndCircle,
   drawSlashedCircle,
   drawSolidCircle,
+  drawSpeedDigits,
 } from '../frames/circle';
+import { drawText } from '../lettering';
 import { drawHorseCart } from '../pictograms/animals';
 import { drawCurvedArrow, HEADINGS } from '../pictograms/arrows';
 import { drawBicycle, drawMotorcycle, drawScooter } from '../pictograms/cycles';
@@ -16,6 +18,7 @@ import {
   drawTruckRear,
 } from '../pictograms/frontVehicles';
 import { drawPedestrian } from '../pictograms/people';
+import { drawExplosion, drawHorn } from '../pictograms/prohibitorySymbols';
 import {
   drawBusSide,
   drawCarSide,
@@ -23,21 +26,18 @@ import {
   drawTrailer,
   drawTruckSide,
 } from '../pictograms/sideVehicles';
-import { drawExplosion, drawHorn } from '../pictograms/regulatorySymbols';
 import {
   COLORS,
   drawCircle,
   type Drawing,
   drawRectangle,
-  drawText,
   fillPath,
   mirrorShape,
   rotateShape,
   translateShape,
 } from '../svg';
 
-const { black, blue, red, white } = COLORS;
-const CANCELLED_COLOR = '#808080';
+const { black, blue, gray, red, white } = COLORS;
 const CENTER = 100;
 
 /** A triangle whose tip is at (`x`, `y`) and points at `heading`. */
@@ -62,13 +62,9 @@ function drawOvertakingCars(overtakingColor: string, overtakenColor: string): st
 
 function drawOvertakingTruck(truckColor: string, carColor: string): string {
   return (
-    translateShape(drawTruckRear(truckColor), 70, 100, 0.76) +
-    translateShape(drawCarRear(carColor, white), 136, 114, 0.61)
+    translateShape(drawTruckRear(truckColor), 70, 99, 0.76) +
+    translateShape(drawCarRear(carColor, white), 137, 110.5, 0.6)
   );
-}
-
-function drawSpeed(color: string): string {
-  return drawText('50', CENTER, 134, 94, color, 0.88);
 }
 
 function drawParkingField(barPositions: number[] = []): string {
@@ -98,8 +94,8 @@ const WIDTH_LIMIT =
   drawPointer(150, CENTER, HEADINGS.left);
 const LENGTH_LIMIT =
   translateShape(drawTruckSide(black, white), 98, 78, 1.04) +
-  drawText('10', 99, 149, 44, black, 0.85) +
-  drawText('м', CENTER, 169, 29, black) +
+  drawText('10', 99, 147, 43, black, 0.88) +
+  drawText('м', CENTER, 167, 28, black) +
   drawPointer(47, 136, HEADINGS.left) +
   drawPointer(153, 136, HEADINGS.right);
 const FOLLOWING_CARS =
@@ -108,7 +104,7 @@ const FOLLOWING_CARS =
 const DISTANCE_LIMIT =
   FOLLOWING_CARS + drawText('70', 89, 72, 43, black, 0.88) + drawText('м', 129, 72, 33, black, 0.9);
 const TURN_STYLE = { color: black, shaftWidth: 19, headWidth: 51, headLength: 44 };
-const RIGHT_TURN = drawCurvedArrow('M62 156V88Q62 63 87 63H110', [110, 63], HEADINGS.right, TURN_STYLE);
+const RIGHT_TURN = drawCurvedArrow('M62 158V88Q62 62 88 62H114', [114, 62], HEADINGS.right, TURN_STYLE);
 const U_TURN = drawCurvedArrow('M132 160V72A31.5 31.5 0 0 0 69 72V110', [69, 110], HEADINGS.down, TURN_STYLE);
 const EXPLOSIVE_LOAD =
   translateShape(drawExplosion(), 104, 59, 0.85) +
@@ -123,8 +119,8 @@ export const PROHIBITORY_SIGNS: Record<string, Drawing> = {
   'sign:3.6': drawProhibitoryCircle(translateShape(drawTractor(black, white), 101, 98.5, 1.23)),
   'sign:3.7': drawProhibitoryCircle(translateShape(drawTrailer(black, white), 91, 103, 1.13)),
   'sign:3.8': drawProhibitoryCircle(HORSE_CART),
-  'sign:3.9': drawProhibitoryCircle(translateShape(drawBicycle(black, white), CENTER, 97, 1.25)),
-  'sign:3.10': drawSlashedCircle(translateShape(mirrorShape(drawPedestrian(black, white)), 99, 98, 1.25)),
+  'sign:3.9': drawProhibitoryCircle(translateShape(drawBicycle(black), CENTER, 97, 1.25)),
+  'sign:3.10': drawSlashedCircle(translateShape(mirrorShape(drawPedestrian(black)), 99, 98, 1.25)),
   'sign:3.11': drawProhibitoryCircle(MASS_LIMIT),
   'sign:3.12': drawProhibitoryCircle(AXLE_LOAD_LIMIT),
   'sign:3.13': drawProhibitoryCircle(HEIGHT_LIMIT),
@@ -138,11 +134,11 @@ export const PROHIBITORY_SIGNS: Record<string, Drawing> = {
   'sign:3.18.2': drawSlashedCircle(mirrorShape(RIGHT_TURN, CENTER)),
   'sign:3.19': drawSlashedCircle(U_TURN),
   'sign:3.20': drawProhibitoryCircle(drawOvertakingCars(red, black)),
-  'sign:3.21': drawRestrictionEndCircle(drawOvertakingCars(CANCELLED_COLOR, CANCELLED_COLOR)),
+  'sign:3.21': drawRestrictionEndCircle(drawOvertakingCars(gray, gray)),
   'sign:3.22': drawProhibitoryCircle(drawOvertakingTruck(red, black)),
-  'sign:3.23': drawRestrictionEndCircle(drawOvertakingTruck(CANCELLED_COLOR, CANCELLED_COLOR)),
-  'sign:3.24': drawProhibitoryCircle(drawSpeed(black)),
-  'sign:3.25': drawRestrictionEndCircle(drawSpeed(CANCELLED_COLOR)),
+  'sign:3.23': drawRestrictionEndCircle(drawOvertakingTruck(gray, gray)),
+  'sign:3.24': drawProhibitoryCircle(drawSpeedDigits(50, black)),
+  'sign:3.25': drawRestrictionEndCircle(drawSpeedDigits(50, gray)),
   'sign:3.26': drawSlashedCircle(translateShape(drawHorn(black), 101.5, 93, 1.32)),
   'sign:3.27': drawCrossedCircle(drawParkingField()),
   'sign:3.28': drawSlashedCircle(drawParkingField()),
@@ -152,5 +148,5 @@ export const PROHIBITORY_SIGNS: Record<string, Drawing> = {
   'sign:3.32': drawProhibitoryCircle(translateShape(drawDangerousGoodsTruck(black), CENTER, 99.5, 1.09)),
   'sign:3.33': drawProhibitoryCircle(EXPLOSIVE_LOAD),
   'sign:3.34': drawProhibitoryCircle(translateShape(drawBusSide(black, white), CENTER, 100.5, 1.27)),
-  'sign:3.35': drawProhibitoryCircle(translateShape(drawScooter(black, white), 102, 96.5, 0.82)),
+  'sign:3.35': drawProhibitoryCircle(translateShape(drawScooter(black), 102, 96.5, 0.82)),
 };

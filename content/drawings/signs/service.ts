@@ -1,6 +1,6 @@
-import { drawServiceSign } from '../frames/service';
+import { drawPanelSign } from '../frames/panel';
+import { drawDistance, drawLabel, drawText } from '../lettering';
 import { drawArrow } from '../pictograms/arrows';
-import { drawLabel } from '../pictograms/lettering';
 import {
   drawBed,
   drawCarWash,
@@ -16,7 +16,7 @@ import {
   drawWaterTap,
   drawWrench,
 } from '../pictograms/serviceSymbols';
-import { drawBusSide, drawTruckSide } from '../pictograms/sideVehicles';
+import { drawBusSide, drawLowTruckSide } from '../pictograms/sideVehicles';
 import {
   COLORS,
   type Drawing,
@@ -47,50 +47,49 @@ function drawChargingStation(): string {
   return translateShape(drawFuelPump(), -8, -18, 0.69) + plug + cable;
 }
 
-const DISTANCE_AHEAD = drawCaption('800 м', 252, 32, 0.72);
+const DISTANCE_AHEAD = drawDistance(800, 100, 252, { color: white, height: 32 });
 const DISTANCE_TO_THE_RIGHT =
-  drawLabel('100 м', 26, 252, { color: white, height: 32, scaleX: 0.66, anchor: 'start' }) +
+  drawDistance(100, 24, 252, { color: white, height: 32, anchor: 'start' }) +
   drawArrow([137, 252], [177, 252], { color: white, shaftWidth: 14, headWidth: 32, headLength: 25 });
 
 const HOSPITAL = translateShape(drawCross(50, 12, red), 0, -30) + translateShape(drawBed(), 0, 36);
 const TRUCK_AND_BUS =
-  translateShape(drawTruckSide(black, white), 0, -31, 0.96) +
+  translateShape(drawLowTruckSide(black, white), 0, -29, 0.98) +
   translateShape(drawBusSide(black, white), 0, 33, 0.98);
 const EMERGENCY_PHONE =
-  translateShape(rotateShape(drawHandset(), -38), 14, -7) +
-  drawLabel('S.O.S.', -29, 52, { color: black, height: 27, scaleX: 0.6 });
+  translateShape(rotateShape(drawHandset(), -38), 18, -8) + drawText('S.O.S.', -28, 66, 36, black, 0.8);
 
 /** Group 7: service signs. */
 export const SERVICE_SIGNS: Record<string, Drawing> = {
-  'sign:7.1': drawServiceSign(drawCross(82, 24, red)),
-  'sign:7.2': drawServiceSign(HOSPITAL),
-  'sign:7.3': drawServiceSign(drawFuelPump(), DISTANCE_AHEAD),
-  'sign:7.4': drawServiceSign(drawWrench(), DISTANCE_TO_THE_RIGHT),
-  'sign:7.5': drawServiceSign(drawCarWash()),
-  'sign:7.6': drawServiceSign(translateShape(rotateShape(drawHandset(), 31), 7, 3)),
-  'sign:7.7': drawServiceSign(drawCutlery()),
-  'sign:7.8': drawServiceSign(drawWaterTap()),
-  'sign:7.9': drawServiceSign(drawBed()),
-  'sign:7.10': drawServiceSign(drawTent()),
-  'sign:7.11': drawServiceSign(drawRestArea()),
-  'sign:7.12': drawServiceSign(drawPanelText('ДПС', 0, 47, 0.82)),
-  'sign:7.13': drawServiceSign(drawPanelText('Полиция', -1, 32, 0.66), DISTANCE_TO_THE_RIGHT),
-  'sign:7.14.1': drawServiceSign(
-    translateShape(drawTruckSide(black, white), 0, -3, 1.08),
+  'sign:7.1': drawPanelSign(drawCross(82, 24, red)),
+  'sign:7.2': drawPanelSign(HOSPITAL),
+  'sign:7.3': drawPanelSign(drawFuelPump(), DISTANCE_AHEAD),
+  'sign:7.4': drawPanelSign(drawWrench(), DISTANCE_TO_THE_RIGHT),
+  'sign:7.5': drawPanelSign(drawCarWash()),
+  'sign:7.6': drawPanelSign(translateShape(rotateShape(drawHandset(), 31), 8, 4)),
+  'sign:7.7': drawPanelSign(drawCutlery()),
+  'sign:7.8': drawPanelSign(drawWaterTap()),
+  'sign:7.9': drawPanelSign(drawBed()),
+  'sign:7.10': drawPanelSign(drawTent()),
+  'sign:7.11': drawPanelSign(drawRestArea()),
+  'sign:7.12': drawPanelSign(drawPanelText('ДПС', 0, 47, 0.82)),
+  'sign:7.13': drawPanelSign(drawPanelText('Полиция', -1, 32, 0.66), DISTANCE_TO_THE_RIGHT),
+  'sign:7.14.1': drawPanelSign(
+    translateShape(drawLowTruckSide(black, white), 0, -2, 1.1),
     drawCheckpointCaption('Таможенный'),
   ),
-  'sign:7.14.2': drawServiceSign(TRUCK_AND_BUS, drawCheckpointCaption('Транспортный')),
-  'sign:7.15': drawServiceSign(
+  'sign:7.14.2': drawPanelSign(TRUCK_AND_BUS, drawCheckpointCaption('Транспортный')),
+  'sign:7.15': drawPanelSign(
     drawPanelText('Радио', -4, 34, 0.8),
-    drawCaption('68,0', 231, 26, 0.86) + drawCaption('МГц', 266, 26, 0.86),
+    drawCaption('68,0', 232, 24, 0.9) + drawCaption('МГц', 269, 24, 0.9),
   ),
-  'sign:7.16': drawServiceSign(
+  'sign:7.16': drawPanelSign(
     drawPanelText('Связь', -30, 35, 0.8) + drawPanelText('27 МГц', 23, 30, 0.76),
     drawCaption('9 канал', 247, 29, 0.86),
   ),
-  'sign:7.17': drawServiceSign(drawSwimmer()),
-  'sign:7.18': drawServiceSign(drawPanelText('WC', 0, 50, 0.82)),
-  'sign:7.19': drawServiceSign(EMERGENCY_PHONE),
-  'sign:7.20': drawServiceSign(drawFireExtinguisher()),
-  'sign:7.21': drawServiceSign(drawChargingStation(), DISTANCE_AHEAD),
+  'sign:7.17': drawPanelSign(drawSwimmer()),
+  'sign:7.18': drawPanelSign(drawPanelText('WC', 0, 50, 0.82)),
+  'sign:7.19': drawPanelSign(EMERGENCY_PHONE),
+  'sign:7.20': drawPanelSign(drawFireExtinguisher()),
+  'sign:7.21': drawPanelSign(drawChargingStation(), DISTANCE_AHEAD),
 };

@@ -1,15 +1,17 @@
 import { drawChevronBoard } from '../frames/chevronBoard';
 import { drawApproachPlate, drawMultipleTrackCross, drawSingleTrackCross } from '../frames/railwayCrossing';
 import { drawWarningTriangle } from '../frames/triangle';
+import { drawAirplane } from '../pictograms/airplane';
 import { drawCow, drawDeer } from '../pictograms/animals';
-import { drawArrow } from '../pictograms/arrows';
+import { drawArrow, drawRoundaboutArrows } from '../pictograms/arrows';
 import { drawBicycle } from '../pictograms/cycles';
+import { drawChildren, drawRoadWorker } from '../pictograms/people';
+import { drawCrossingPedestrian, drawSpeedHump } from '../pictograms/roadFeatures';
+import { drawLocomotive, drawTramSide } from '../pictograms/sideVehicles';
 import {
-  drawAirplane,
   drawAscent,
   drawBarrierFence,
   drawBoxJunction,
-  drawCrossingPedestrian,
   drawDescent,
   drawDrawbridge,
   drawExclamationMark,
@@ -18,16 +20,12 @@ import {
   drawQuayside,
   drawSkiddingCar,
   drawSoftShoulder,
-  drawSpeedHump,
   drawTrafficLight,
   drawTrafficQueue,
   drawTunnel,
   drawUnevenRoad,
   drawWindsock,
-} from '../pictograms/hazards';
-import { drawChildren, drawRoadWorker } from '../pictograms/people';
-import { drawLocomotive, drawTramSide } from '../pictograms/sideVehicles';
-import { drawRoundaboutArrows } from '../pictograms/regulatorySymbols';
+} from '../pictograms/warningSymbols';
 import { COLORS, type Drawing, mirrorShape, rotateShape, strokePath, translateShape } from '../svg';
 
 const { black, white, yellow } = COLORS;
@@ -35,8 +33,8 @@ const CENTER_X = 100;
 
 const CROSSROADS = strokePath('M70.5 88L129.5 147M129.5 88L70.5 147', black, 16);
 const ROUNDABOUT = rotateShape(
-  drawRoundaboutArrows(31, 58, { color: black, shaftWidth: 11, headWidth: 34, headLength: 29 }),
-  15,
+  drawRoundaboutArrows(32, 55, { color: black, shaftWidth: 11, headWidth: 33, headLength: 27 }),
+  14,
 );
 const RIGHT_BEND = strokePath('M87 150V114Q87 96 100 84L117 69', black, 16);
 const RIGHT_DOUBLE_BEND = strokePath('M67 152V121C67 106 78 102 88 109S111 119 111 101V73', black, 16);
@@ -72,22 +70,22 @@ export const WARNING_SIGNS: Record<string, Drawing> = {
   'sign:1.14': drawWarningTriangle(drawAscent('10%')),
   'sign:1.15': drawWarningTriangle(drawSkiddingCar()),
   'sign:1.16': drawWarningTriangle(drawUnevenRoad()),
-  'sign:1.17': drawWarningTriangle(drawSpeedHump()),
+  'sign:1.17': drawWarningTriangle(translateShape(drawSpeedHump(), CENTER_X, 150)),
   'sign:1.18': drawWarningTriangle(drawLooseGravel()),
   'sign:1.19': drawWarningTriangle(drawSoftShoulder()),
   'sign:1.20.1': drawWarningTriangle(translateShape(NARROWING_BOTH_SIDES, -1, 0)),
   'sign:1.20.2': drawWarningTriangle(NARROWING_ON_RIGHT),
   'sign:1.20.3': drawWarningTriangle(mirrorShape(NARROWING_ON_RIGHT, CENTER_X)),
   'sign:1.21': drawWarningTriangle(TWO_WAY_TRAFFIC),
-  'sign:1.22': drawWarningTriangle(drawCrossingPedestrian()),
+  'sign:1.22': drawWarningTriangle(translateShape(drawCrossingPedestrian(), 99, 154)),
   'sign:1.23': drawWarningTriangle(translateShape(drawChildren(black, white), 102.5, 107, 0.98)),
-  'sign:1.24': drawWarningTriangle(translateShape(drawBicycle(black, white), CENTER_X, 120, 1.12)),
+  'sign:1.24': drawWarningTriangle(translateShape(drawBicycle(black), CENTER_X, 120, 1.12)),
   'sign:1.25': drawWarningTriangle(translateShape(drawRoadWorker(black), 118, 108.5, 1.03), yellow),
   'sign:1.26': drawWarningTriangle(translateShape(drawCow(black), 107, 117.5, 0.81)),
   'sign:1.27': drawWarningTriangle(translateShape(drawDeer(black), 105, 102, 1.08)),
   'sign:1.28': drawWarningTriangle(drawFallingRocks()),
   'sign:1.29': drawWarningTriangle(drawWindsock()),
-  'sign:1.30': drawWarningTriangle(drawAirplane()),
+  'sign:1.30': drawWarningTriangle(translateShape(rotateShape(drawAirplane(black), 30), 104, 114, 0.98)),
   'sign:1.31': drawWarningTriangle(drawTunnel()),
   'sign:1.32': drawWarningTriangle(drawTrafficQueue()),
   'sign:1.33': drawWarningTriangle(drawExclamationMark()),

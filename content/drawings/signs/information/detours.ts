@@ -1,7 +1,7 @@
 import { drawInsetSign } from '../../frames/inset';
 import { drawBorderedSign } from '../../frames/rectangle';
+import { drawLabel, type LabelStyle } from '../../lettering';
 import { type ArrowStyle, drawArrow, drawCurvedArrow, HEADINGS, type Point } from '../../pictograms/arrows';
-import { drawLabel, type LabelStyle } from '../../pictograms/lettering';
 import { COLORS, drawCircle, type Drawing, drawRectangle, mirrorShape, strokePath } from '../../svg';
 import { PROHIBITORY_SIGNS } from '../prohibitory';
 
@@ -9,7 +9,7 @@ const { black, yellow } = COLORS;
 
 const NO_ENTRY = PROHIBITORY_SIGNS['sign:3.1']!;
 const NO_TRAFFIC = PROHIBITORY_SIGNS['sign:3.2']!;
-const ARROW: ArrowStyle = { color: black, shaftWidth: 19, headWidth: 48 };
+const ARROW: ArrowStyle = { color: black, shaftWidth: 20, headWidth: 50 };
 
 const CROSSOVER_TO_LEFT = drawCurvedArrow(
   'M167 300V206Q167 199 162 194L112 144',
@@ -19,7 +19,7 @@ const CROSSOVER_TO_LEFT = drawCurvedArrow(
 );
 
 function drawDetourDiagram(): Drawing {
-  const name: LabelStyle = { color: black, height: 19, anchor: 'start', scaleX: 0.84 };
+  const name: LabelStyle = { color: black, height: 19, anchor: 'start', scaleX: 0.94, letterSpacingEm: 0.04 };
   const villages = [133, 239].map((y) => drawCircle(200, y, 13, black) + drawCircle(200, y, 9.5, yellow));
   const parts = [
     drawArrow([59, 300], [59, 61], { color: black, shaftWidth: 12 }),
@@ -34,7 +34,12 @@ function drawDetourDiagram(): Drawing {
 }
 
 function drawDetourDirection(arrowTail: Point, arrowTip: Point, labelX: number): Drawing {
-  const label = drawLabel('объезд', labelX, 48, { color: black, height: 35, scaleX: 0.82 });
+  const label = drawLabel('объезд', labelX, 48, {
+    color: black,
+    height: 34,
+    scaleX: 0.92,
+    letterSpacingEm: 0.04,
+  });
   return drawBorderedSign(300, 104, yellow, drawArrow(arrowTail, arrowTip, ARROW) + label);
 }
 
@@ -49,7 +54,7 @@ export const DETOUR_SIGNS: Record<string, Drawing> = {
   'sign:6.17': drawDetourDiagram(),
   'sign:6.18.1': drawDetourDirection([53, 87], [53, 16], 181),
   'sign:6.18.2': drawDetourDirection([205, 52], [277, 52], 108),
-  'sign:6.18.3': drawDetourDirection([95, 52], [23, 52], 192),
+  'sign:6.18.3': drawDetourDirection([95, 52], [23, 52], 191),
   'sign:6.19.1': drawCarriagewayChange(
     113,
     drawArrow([49, 0], [49, 201], ARROW),

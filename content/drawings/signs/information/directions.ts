@@ -1,15 +1,18 @@
+import { drawBorderedSign, drawRectangleSign, drawSquareSign } from '../../frames/rectangle';
+import { drawDistance, drawLabel, type LabelStyle } from '../../lettering';
+import { drawAirplane } from '../../pictograms/airplane';
+import { type ArrowStyle, drawArrow, drawCurvedArrow, HEADINGS } from '../../pictograms/arrows';
+import { drawTruckSide } from '../../pictograms/sideVehicles';
 import {
   buildRoundedRectanglePath,
-  drawBorderedSign,
-  drawRectangleSign,
-  drawSquareSign,
-} from '../../frames/rectangle';
-import { type ArrowStyle, drawArrow, drawCurvedArrow, HEADINGS } from '../../pictograms/arrows';
-import { drawLabel, type LabelStyle } from '../../pictograms/lettering';
-import { fillRoundedPath } from '../../pictograms/parts';
-import { drawTruckSide } from '../../pictograms/sideVehicles';
-import { drawAirplane } from '../../pictograms/informationSymbols';
-import { COLORS, type Drawing, drawRectangle, mirrorShape, strokePath, translateShape } from '../../svg';
+  COLORS,
+  type Drawing,
+  drawRectangle,
+  fillRoundedPath,
+  mirrorShape,
+  strokePath,
+  translateShape,
+} from '../../svg';
 
 const { black, blue, green, white } = COLORS;
 
@@ -33,18 +36,18 @@ function drawRouteBadge(
 }
 
 function drawJunctionDiagram(): Drawing {
-  const arrow: ArrowStyle = { color: white, shaftWidth: 12 };
+  const arrow: ArrowStyle = { color: white, shaftWidth: 11 };
   const name: LabelStyle = { color: white, height: 19, anchor: 'start' };
   const parts = [
-    drawArrow([40, 201], [40, 22], arrow),
-    drawCurvedArrow('M40 168Q40 146 56 133L70 122', [70, 122], 52, arrow),
-    drawRouteBadge('М1', 98, 40, 48, 30),
-    drawLabel('МОСКВА', 134, 40, name),
-    drawRouteBadge('А141', 146, 98, 72, 30),
-    drawLabel('СМОЛЕНСК', 109, 133, name),
-    drawLabel('800 м', 160, 180, { color: white, height: 15 }),
+    drawArrow([36, 196], [36, 19], arrow),
+    drawArrow([36, 144], [91, 106], arrow),
+    drawRouteBadge('М1', 92, 38, 48, 30),
+    drawLabel('МОСКВА', 128, 38, name),
+    drawRouteBadge('А141', 137, 94, 72, 30),
+    drawLabel('СМОЛЕНСК', 101, 129, name),
+    drawDistance(800, 150, 170, { color: white, height: 15 }),
   ];
-  return drawRectangleSign(300, 210, blue, parts.join(''));
+  return drawRectangleSign(300, 196, blue, parts.join(''));
 }
 
 function drawAdvanceDirection(): Drawing {
@@ -58,7 +61,7 @@ function drawAdvanceDirection(): Drawing {
 function drawBlockRoute(): Drawing {
   const streets = strokePath('M118 0V300M0 165H300M118 75H225M225 0V165', white, 47);
   const route = drawCurvedArrow(
-    'M118 291V93Q118 77 134 77H207Q223 77 223 93V152Q223 168 207 168H65',
+    'M118 300V93Q118 77 134 77H207Q223 77 223 93V152Q223 168 207 168H65',
     [65, 168],
     HEADINGS.left,
     { color: black, shaftWidth: 19, headWidth: 48 },
@@ -90,7 +93,7 @@ function drawPointerBoard(): Drawing {
     fillRoundedPath(outlinePath, black, 8),
     fillRoundedPath(outlinePath, white, 5.5),
     fillRoundedPath('M12 12H236L264 45L236 78H12Z', green, 4),
-    translateShape(drawAirplane(white), 32, 45, 0.33),
+    translateShape(drawAirplane(white), 29, 45, 0.34),
     drawLabel('ШЕРЕМЕТЬЕВО', 56, 32, name),
     drawLabel('SHEREMETYEVO', 56, 58, name),
     drawLabel('3', 238, 45, { color: white, height: 20 }),
@@ -118,7 +121,7 @@ function drawDistanceBoard(): Drawing {
 function drawRouteDirection(): Drawing {
   const arrow = drawArrow([91, 55], [21, 55], { color: white, shaftWidth: 16, headWidth: 44 });
   const routeNumber = drawLabel('М55', 198, 55, { color: white, height: 46 });
-  return drawRectangleSign(300, 110, blue, arrow + strokePath('M104 0V110', white, 5) + routeNumber);
+  return drawRectangleSign(300, 110, blue, arrow + strokePath('M104 0V110', white, 4.6) + routeNumber);
 }
 
 /** Signs 6.9.1 to 6.15.3: directions, names, distances and route numbers. */
@@ -140,6 +143,7 @@ export const DIRECTION_SIGNS: Record<string, Drawing> = {
     200,
     blue,
     drawLabel('1205', 151, 101, { color: white, height: 63, scaleX: 0.88 }),
+    'wideEdge',
   ),
   'sign:6.14.1': drawRectangleSign(300, 156, blue, drawLabel('А108', 150, 78, { color: white, height: 68 })),
   'sign:6.14.2': drawRouteDirection(),

@@ -1,10 +1,11 @@
 import { drawInsetSpeedLimit } from '../../frames/inset';
-import { drawBorderedSign, drawRectangleSign, drawSquareSign, drawWhiteSign } from '../../frames/rectangle';
+import { drawPlate } from '../../frames/plate';
+import { drawBorderedSign, drawRectangleSign, drawSquareSign } from '../../frames/rectangle';
+import { drawDistance, drawLabel } from '../../lettering';
 import { type ArrowStyle, drawArrow, drawCurvedArrow, HEADINGS } from '../../pictograms/arrows';
-import { drawClimbingPedestrian, drawDescendingPedestrian, drawRunner } from '../../pictograms/figures';
-import { drawLabel } from '../../pictograms/lettering';
-import { drawMotorway, drawSkyline } from '../../pictograms/scenery';
 import { drawCamera, drawParkingLetter } from '../../pictograms/informationSymbols';
+import { drawClimbingPedestrian, drawDescendingPedestrian, drawRunner } from '../../pictograms/posedFigures';
+import { drawCrossedSkyline, drawMotorway, drawSkyline } from '../../pictograms/scenery';
 import {
   COLORS,
   type Drawing,
@@ -23,12 +24,12 @@ const U_TURN_ARROW: ArrowStyle = { color: white, shaftWidth: ROAD_WIDTH };
 const U_TURN_ZONE_ARROW: ArrowStyle = { color: white, shaftWidth: 25 };
 
 function drawGeneralSpeedLimits(): Drawing {
-  const skyline = translateShape(drawSkyline(black), 124, 31, 0.9);
-  const motorway = drawRectangle(9, 9, 182, 282, green, 10) + drawMotorway(white);
+  const skyline = translateShape(drawSkyline(black), 124, 31, 0.92);
+  const motorway = drawRectangle(-4, -4, 208, 308, green, 15) + drawMotorway(white);
   const rows = [
     { speed: 60, symbol: skyline },
-    { speed: 90, symbol: skyline + fillPath('M94 56L139 10H151L106 56Z', red) },
-    { speed: 110, symbol: translateShape(motorway, 103, 4, 0.2) },
+    { speed: 90, symbol: translateShape(drawCrossedSkyline('M-22 23L20 -19', 8), 124, 31, 0.92) },
+    { speed: 110, symbol: translateShape(motorway, 103, 6, 0.19) },
   ].map(({ speed, symbol }, index) => {
     const row = drawRectangle(23, 0, 154, 68, white) + drawInsetSpeedLimit(speed, 51, 34, 22) + symbol;
     return translateShape(row, 0, 69 + 71 * index);
@@ -43,7 +44,7 @@ function drawUTurnZone(): string {
   return (
     drawCurvedArrow('M204 291V99A54 54 0 0 0 117 56', [117, 56], -130, U_TURN_ZONE_ARROW) +
     drawCurvedArrow('M204 208A54 54 0 0 0 96 208', [96, 208], HEADINGS.down, U_TURN_ZONE_ARROW) +
-    drawLabel('15 м', 84, 121, { color: white, height: 33, scaleX: 0.76 })
+    drawDistance(15, 84, 121, { color: white, height: 33 })
   );
 }
 
@@ -75,22 +76,19 @@ const RIGHT_DEAD_END =
 const LEFT_EMERGENCY_EXIT =
   drawRectangle(24, 33, 81, 234, white) + translateShape(drawRunner(white, green), 192, 167, 2);
 
-function drawExitDirection(side: 'left' | 'right', distance: string): Drawing {
+function drawExitDirection(side: 'left' | 'right', meters: number): Drawing {
   const pointingLeft =
-    fillPath('M4 50L80 6H284Q294 6 294 16V84Q294 94 284 94H80Z', green) +
+    fillPath('M0 0H88L6 50L88 100H0Z', white) +
     drawRectangle(80, 15, 35, 70, white) +
-    drawArrow([200, 46], [135, 46], { color: white, shaftWidth: 6, headWidth: 17, headLength: 12 }) +
+    drawArrow([200, 48], [135, 48], { color: white, shaftWidth: 6, headWidth: 19, headLength: 14 }) +
     translateShape(drawRunner(white, green), 247, 51, 0.7);
-  const caption = drawLabel(distance, side === 'left' ? 167 : 133, 73, {
-    color: white,
-    height: 19,
-    scaleX: 0.8,
-  });
-  const blank = drawRectangleSign(300, 100, white, '');
-  return {
-    ...blank,
-    body: blank.body + (side === 'left' ? pointingLeft : mirrorShape(pointingLeft, 150)) + caption,
-  };
+  const caption = drawDistance(meters, side === 'left' ? 167 : 133, 73, { color: white, height: 20 });
+  return drawRectangleSign(
+    300,
+    100,
+    green,
+    (side === 'left' ? pointingLeft : mirrorShape(pointingLeft, 150)) + caption,
+  );
 }
 
 /** Information signs about speeds, road layout and facilities. */
@@ -104,10 +102,10 @@ export const FACILITY_SIGNS: Record<string, Drawing> = {
   'sign:6.4': drawSquareSign(translateShape(drawParkingLetter(white), 164, 150, 2.18)),
   'sign:6.5': drawSquareSign(drawEscapeLane()),
   'sign:6.6': drawSquareSign(
-    drawStairs() + translateShape(drawDescendingPedestrian(white, blue), 131, 136, 2.2),
+    translateShape(drawDescendingPedestrian(white, blue), 131, 135, 2.2) + drawStairs(),
   ),
   'sign:6.7': drawSquareSign(
-    mirrorShape(drawStairs(), 150) + translateShape(drawClimbingPedestrian(white, blue), 143, 136, 2.2),
+    translateShape(drawClimbingPedestrian(white, blue), 143, 135, 2.2) + mirrorShape(drawStairs(), 150),
   ),
   'sign:6.8.1': drawSquareSign(
     strokePath('M150 300V110', white, ROAD_WIDTH) + drawDeadEndBar(88, 49, 124, 67),
@@ -118,11 +116,11 @@ export const FACILITY_SIGNS: Record<string, Drawing> = {
     300,
     102,
     white,
-    drawLabel('СТОП', 150, 51, { color: black, height: 58, scaleX: 0.86 }),
+    drawLabel('СТОП', 150, 51, { color: black, height: 60, scaleX: 0.76, letterSpacingEm: 0.14 }),
   ),
-  'sign:6.20.1': drawRectangleSign(300, 300, green, LEFT_EMERGENCY_EXIT),
-  'sign:6.20.2': drawRectangleSign(300, 300, green, mirrorShape(LEFT_EMERGENCY_EXIT, 150)),
-  'sign:6.21.1': drawExitDirection('left', '100 м'),
-  'sign:6.21.2': drawExitDirection('right', '150 м'),
-  'sign:6.22': drawWhiteSign(300, 150, translateShape(drawCamera(black, white), 152, 74, 1.72)),
+  'sign:6.20.1': drawSquareSign(LEFT_EMERGENCY_EXIT, green),
+  'sign:6.20.2': drawSquareSign(mirrorShape(LEFT_EMERGENCY_EXIT, 150), green),
+  'sign:6.21.1': drawExitDirection('left', 100),
+  'sign:6.21.2': drawExitDirection('right', 150),
+  'sign:6.22': drawPlate(translateShape(drawCamera(black, white), 2, -1, 1.54)),
 };

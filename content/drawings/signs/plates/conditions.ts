@@ -1,6 +1,12 @@
 import { drawPlate, PLATE_SIZES } from '../../frames/plate';
+import { drawText } from '../../lettering';
 import { drawCarRear } from '../../pictograms/frontVehicles';
-import { drawDarkGlasses, drawPlateText, drawRainCloud } from '../../pictograms/plateSymbols';
+import {
+  drawDarkGlasses,
+  drawEmissionClass,
+  drawPlateText,
+  drawRainCloud,
+} from '../../pictograms/plateSymbols';
 import {
   clipShape,
   COLORS,
@@ -13,7 +19,7 @@ import {
   translateShape,
 } from '../../svg';
 
-const { black, green, orange, red, white } = COLORS;
+const { black, orange, red, white } = COLORS;
 
 const DANGEROUS_SHOULDER =
   translateShape(drawCarRear(black, white), -50, -8, 0.87) +
@@ -21,9 +27,6 @@ const DANGEROUS_SHOULDER =
 const MAIN_ROAD_TURN =
   strokePath('M-134 0H-34A34 34 0 0 1 0 34V134', black, 26) + strokePath('M0 -134V-14M14 0H134', black, 7);
 const LANE_ARROW = fillPath('M-25 -67H25V-13L127 -36L0 62L-127 -36L-25 -13Z', black);
-const EMISSION_CLASS =
-  `<ellipse rx="99" ry="51" fill="none" stroke="${green}" stroke-width="12"/>` +
-  drawPlateText('4', 0, 0, 70, 0.95);
 
 function drawBogiePlate(axleCount: number): Drawing {
   return drawPlate(
@@ -56,7 +59,7 @@ export const CONDITION_PLATES: Record<string, Drawing> = {
   'sign:8.15': drawPlate(drawDarkGlasses()),
   'sign:8.16': drawPlate(drawRainCloud()),
   'sign:8.19': drawPlate(
-    drawPlateText('опасный груз', 0, -28, 25, 0.86) + drawPlateText('кл. 4.3, 6, 7', 0, 17, 34, 0.72),
+    drawPlateText('опасный груз', 0, -28, 25, 0.86) + drawText('кл. 4.3, 6, 7', 0, 34, 46, black, 0.88),
     PLATE_SIZES.wide,
     orange,
   ),
@@ -65,5 +68,5 @@ export const CONDITION_PLATES: Record<string, Drawing> = {
   'sign:8.22.1': drawObstacleBoard(STRIPES_DOWN_TO_THE_RIGHT),
   'sign:8.22.2': drawObstacleBoard(mirrorShape(STRIPES_DOWN_TO_THE_RIGHT, 42)),
   'sign:8.22.3': drawObstacleBoard(CHEVRONS),
-  'sign:8.25': drawPlate(EMISSION_CLASS),
+  'sign:8.25': drawPlate(drawEmissionClass(4)),
 };

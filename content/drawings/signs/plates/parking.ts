@@ -1,5 +1,6 @@
 import { drawPlate, PLATE_SIZES } from '../../frames/plate';
 import { drawRectangleSign } from '../../frames/rectangle';
+import { drawText } from '../../lettering';
 import { drawCarFront, drawCarRear } from '../../pictograms/frontVehicles';
 import { drawWheelchair } from '../../pictograms/people';
 import {
@@ -7,7 +8,6 @@ import {
   drawCoins,
   drawExhaustingCar,
   drawInspectionRamp,
-  drawPlateText,
   drawTowTruck,
 } from '../../pictograms/plateSymbols';
 import { drawCarSide } from '../../pictograms/sideVehicles';
@@ -27,7 +27,7 @@ const { wide } = PLATE_SIZES;
 const CAR_FROM_BEHIND = translateShape(drawCarRear(black, white), 0, 0, 0.87);
 const CAR_FACING_ROAD = translateShape(drawCarSide(black, white), 0, 0, 1.36);
 const CAR_FACING_SIDEWALK = mirrorShape(CAR_FACING_ROAD);
-const WHEELCHAIR = translateShape(drawWheelchair(black, white), 0, 0, 1.16);
+const WHEELCHAIR = translateShape(drawWheelchair(black), 0, 0, 1.16);
 
 /** Draws `car` centred on (`x`, `y`) over a roadway whose sidewalk rises to the right of `curbX`. */
 function drawParkingMethodPlate(car: string, x: number, y: number, curbX: number, tiltDegrees = 0): Drawing {
@@ -52,9 +52,11 @@ export const PARKING_PLATES: Record<string, Drawing> = {
   'sign:8.6.9': drawParkingMethodPlate(CAR_FACING_SIDEWALK, 35, -4, -34),
   'sign:8.7': drawPlate(drawExhaustingCar() + drawRedSlash(12)),
   'sign:8.8': drawPlate(drawCoins()),
-  'sign:8.9.1': drawPlate(drawPlateText('30', -54, -4, 57, 0.76) + drawPlateText('мин', 54, 5, 39, 0.8)),
+  'sign:8.9.1': drawPlate(
+    drawText('30', -54, 24, 78, black, 0.88) + drawText('мин', 54, 24, 51, black, 0.95),
+  ),
   'sign:8.9.2': drawPlate(
-    drawPlateText('по парковочным', 0, -16, 21) + drawPlateText('разрешениям', 0, 13, 21),
+    drawText('по парковочным', 0, -7, 26, black) + drawText('разрешениям', 0, 21, 26, black),
   ),
   'sign:8.9.3': drawRectangleSign(
     wide.width,

@@ -15,7 +15,7 @@ function drawMultilaneSign(parts: string[]): Drawing {
 function drawThreeLaneDirections(): Drawing {
   return drawMultilaneSign([
     drawArrow([74, 144], [74, 18], NARROW_ARROW),
-    drawCurvedArrow('M74 102Q74 80 52 80', [52, 80], HEADINGS.left, NARROW_ARROW),
+    drawCurvedArrow('M74 106Q74 80 54 80H51', [51, 80], HEADINGS.left, NARROW_ARROW),
     drawArrow([150, 144], [150, 18], NARROW_ARROW),
     drawCurvedArrow('M226 144V70Q226 48 248 48', [248, 48], HEADINGS.right, NARROW_ARROW),
     strokeDashedPath('M111 144V66M191 144V66', white, 5, 14, 6),

@@ -1,15 +1,15 @@
 import { addEndStripe, drawRectangleSign, drawSquareSign } from '../../frames/rectangle';
 import { type ArrowStyle, drawArrow, drawDoubleArrow } from '../../pictograms/arrows';
-import { drawBusFront, drawBusFrontHalf, drawBusRear } from '../../pictograms/buses';
 import { drawBicycle } from '../../pictograms/cycles';
-import { drawCarFront } from '../../pictograms/frontVehicles';
+import { drawBusFront, drawBusRear, drawCarFront } from '../../pictograms/frontVehicles';
 import { drawMotorway } from '../../pictograms/scenery';
+import { drawBusSide } from '../../pictograms/sideVehicles';
 import { COLORS, type Drawing, mirrorShape, strokePath, translateShape } from '../../svg';
 
 const { blue, green, white } = COLORS;
 
 const ARROW: ArrowStyle = { color: white, shaftWidth: 29 };
-const BICYCLE = drawBicycle(white, blue);
+const BICYCLE = drawBicycle(white);
 
 /** A road whose opposite lane, on the left, is reserved for `vehicle`. */
 function drawContraflowRoad(vehicle: string): Drawing {
@@ -53,7 +53,7 @@ const REVERSIBLE_ROAD = drawSquareSign(drawDoubleArrow([150, 32], [150, 268], AR
 const CONTRAFLOW_BUS_ROAD = drawContraflowRoad(translateShape(drawBusFront(white, blue), 76, 86, 1.12));
 const CONTRAFLOW_BICYCLE_ROAD = drawContraflowRoad(translateShape(BICYCLE, 78, 87, 1.1));
 const CROSSING_BUS_LANE =
-  drawArrow([150, 82], [35, 82], ARROW) + translateShape(drawBusFrontHalf(white, blue), 226, 84, 1.3);
+  drawArrow([150, 82], [35, 82], ARROW) + translateShape(drawBusSide(white, blue), 272, 84, 2.18);
 const CROSSING_BICYCLE_LANE = drawArrow([140, 81], [24, 81], ARROW) + translateShape(BICYCLE, 215, 80, 1.24);
 const BUS_LANE = drawSquareSign(
   drawArrow([150, 149], [150, 30], ARROW) + translateShape(drawBusRear(white, blue), 150, 215, 1.11),
@@ -65,9 +65,9 @@ const BICYCLE_LANE = drawSquareSign(
 /** Signs 5.1 to 5.14.4: kinds of road and reserved lanes. */
 export const ROAD_SIGNS: Record<string, Drawing> = {
   'sign:5.1': MOTORWAY,
-  'sign:5.2': addEndStripe(MOTORWAY, 24),
+  'sign:5.2': addEndStripe(MOTORWAY),
   'sign:5.3': MOTOR_ROAD,
-  'sign:5.4': addEndStripe(MOTOR_ROAD, 24),
+  'sign:5.4': addEndStripe(MOTOR_ROAD),
   'sign:5.5': ONE_WAY_ROAD,
   'sign:5.6': addEndStripe(ONE_WAY_ROAD),
   'sign:5.7.1': drawOneWayRoadEntry(0, 277),

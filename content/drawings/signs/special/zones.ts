@@ -1,10 +1,11 @@
 import { drawInsetSign, drawInsetSpeedLimit } from '../../frames/inset';
-import { addEndStripe, drawRectangleSign, drawWhiteSign } from '../../frames/rectangle';
+import { addEndStripe, drawBorderedSign, drawRectangleSign, drawWhiteSign } from '../../frames/rectangle';
+import { drawLabel, drawPeriod } from '../../lettering';
 import { drawCarFront, drawCarRear } from '../../pictograms/frontVehicles';
-import { drawLabel } from '../../pictograms/lettering';
-import { drawBicycleZoneScene } from '../../pictograms/scenery';
-import { drawBusSide, drawTruckSide } from '../../pictograms/sideVehicles';
 import { drawParkingLetter } from '../../pictograms/informationSymbols';
+import { drawEmissionClass, drawHolidayStar } from '../../pictograms/plateSymbols';
+import { drawBicycleZoneScene } from '../../pictograms/scenery';
+import { drawBusSide, drawLowTruckSide } from '../../pictograms/sideVehicles';
 import {
   COLORS,
   type Drawing,
@@ -18,72 +19,78 @@ import {
 import { MANDATORY_SIGNS } from '../mandatory';
 import { PROHIBITORY_SIGNS } from '../prohibitory';
 
-const { black, blue, green, red, white } = COLORS;
-const CANCELLED_GRAY = '#808080';
+const { black, blue, gray, white } = COLORS;
 
-/** `symbol` turns gray on the end sign of the zone; `footer` keeps its colours. */
+const HEIGHT = 300;
+
+/** `symbol` turns gray on the end sign of the zone; `footer` keeps its colours. Both are centred on x = 0. */
 interface Zone {
   symbol: string;
   footer?: string;
+  /** The wider sign with a double border that the emission zones use. */
+  isWide?: boolean;
 }
 
-const TITLE = drawLabel('ЗОНА', 100, 34, { color: black, height: 30, scaleX: 0.84 });
-const END_STRIPES = repeatShape(5, (index) => strokePath(`M-10 ${231 + 17 * index}l220 -238`, black, 5));
+const TITLE = drawLabel('ЗОНА', 0, 35, { color: black, height: 29, scaleX: 0.94, letterSpacingEm: 0.06 });
+
+function getWidth({ isWide }: Zone): number {
+  return isWide ? 226 : 200;
+}
 
 function recolorToGray(shape: string): string {
-  return shape.replace(/#[0-9A-F]{6}/g, (color) => (color === white ? white : CANCELLED_GRAY));
+  return shape.replace(/#[0-9A-F]{6}/g, (color) => (color === white ? white : gray));
 }
 
-function drawZoneStart({ symbol, footer = '' }: Zone): Drawing {
-  return drawWhiteSign(200, 300, TITLE + symbol + footer);
+function drawZoneStart(zone: Zone, overlay = ''): Drawing {
+  const width = getWidth(zone);
+  const content = translateShape(TITLE + zone.symbol + (zone.footer ?? ''), width / 2, 0) + overlay;
+  return zone.isWide
+    ? drawBorderedSign(width, HEIGHT, white, content)
+    : drawWhiteSign(width, HEIGHT, content);
 }
 
-function drawZoneEnd({ symbol, footer = '' }: Zone): Drawing {
-  return drawWhiteSign(200, 300, TITLE + recolorToGray(symbol) + footer + END_STRIPES);
+function drawZoneEnd(zone: Zone): Drawing {
+  const stripes = repeatShape(5, (index) =>
+    strokePath(`M0 ${229 + 15 * index}l${getWidth(zone)} -226`, black, 4.8, 'round'),
+  );
+  return drawZoneStart({ ...zone, symbol: recolorToGray(zone.symbol) }, stripes);
 }
 
-function drawEmissionClass(): string {
-  const oval = `<ellipse cx="100" cy="112" rx="68" ry="35" fill="${green}"/><ellipse cx="100" cy="112" rx="55" ry="28" fill="${white}"/>`;
-  return oval + drawLabel('5', 100, 112, { color: black, height: 37, scaleX: 0.95 });
-}
+const EMISSION_CLASS = translateShape(drawEmissionClass(5), 0, 116, 0.66);
 
 const NO_PARKING_ZONE: Zone = {
-  symbol: drawInsetSign(PROHIBITORY_SIGNS['sign:3.28']!, 100, 152, 74),
-  footer: drawLabel('7.00 – 19.00', 100, 261, { color: black, height: 18, scaleX: 0.8 }),
+  symbol: drawInsetSign(PROHIBITORY_SIGNS['sign:3.28']!, 0, 154, 75),
+  footer: drawPeriod('7.00 – 19.00', 0, 268, { color: black, height: 20, scaleX: 0.92 }),
 };
 
 const PARKING_ZONE: Zone = {
-  symbol: drawRectangle(26, 66, 148, 146, blue, 9) + translateShape(drawParkingLetter(white), 106, 139, 1.15),
+  symbol: drawRectangle(-74, 66, 148, 146, blue, 9) + translateShape(drawParkingLetter(white), 6, 139, 1.15),
   footer:
-    fillPath('M20 288V277H98V270H180V288Z', black) +
-    translateShape(rotateShape(drawCarRear(black, white), -11), 95, 251, 0.56),
+    fillPath('M-80 288V277H-2V270H80V288Z', black) +
+    translateShape(rotateShape(drawCarRear(black, white), -11), -5, 248, 0.56),
 };
 
-const SPEED_ZONE: Zone = { symbol: drawInsetSpeedLimit(30, 100, 155, 76) };
+const SPEED_ZONE: Zone = { symbol: drawInsetSpeedLimit(30, 0, 155, 76) };
 
 const PEDESTRIAN_ZONE: Zone = {
-  symbol: drawInsetSign(MANDATORY_SIGNS['sign:4.5.1']!, 100, 152, 75),
-  footer: translateShape(
-    repeatShape(6, (index) => rotateShape(fillPath('M-2 1L-6 -25H6L2 1Z', red), 60 * index)),
-    100,
-    261,
-  ),
+  symbol: drawInsetSign(MANDATORY_SIGNS['sign:4.5.1']!, 0, 153, 75),
+  footer: translateShape(drawHolidayStar(), 0, 262, 0.52),
 };
 
 const EMISSION_ZONE: Zone = {
-  symbol: drawEmissionClass() + translateShape(drawCarFront(black, white), 100, 220, 1.04),
+  symbol: EMISSION_CLASS + translateShape(drawCarFront(black, white), 0, 223, 1.05),
+  isWide: true,
 };
+
+const TRUCK_WITH_MASS =
+  drawLowTruckSide(black, white) + drawLabel('8 т', 17.5, -10, { color: white, height: 16 });
 
 const VEHICLE_TYPE_EMISSION_ZONE: Zone = {
   symbol:
-    drawEmissionClass() +
-    translateShape(
-      drawTruckSide(black, white) + drawLabel('8 т', 17.5, -10, { color: white, height: 18 }),
-      100,
-      192,
-      0.96,
-    ) +
-    translateShape(drawBusSide(black, white), 100, 258, 0.96),
+    EMISSION_CLASS +
+    translateShape(TRUCK_WITH_MASS, -3, 194, 1.04) +
+    translateShape(drawBusSide(black, white), -3, 259, 0.97),
+  isWide: true,
 };
 
 const BICYCLE_ZONE = drawRectangleSign(226, 300, blue, drawBicycleZoneScene(white, blue));
@@ -103,5 +110,5 @@ export const ZONE_SIGNS: Record<string, Drawing> = {
   'sign:5.37': drawZoneStart(VEHICLE_TYPE_EMISSION_ZONE),
   'sign:5.38': drawZoneEnd(VEHICLE_TYPE_EMISSION_ZONE),
   'sign:5.39': BICYCLE_ZONE,
-  'sign:5.40': addEndStripe(BICYCLE_ZONE, 24),
+  'sign:5.40': addEndStripe(BICYCLE_ZONE),
 };

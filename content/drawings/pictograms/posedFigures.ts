@@ -1,6 +1,5 @@
-// People in motion. Each faces left, is centred on the origin and fits a 100 by 100 box.
-import { rotateShape, strokePath } from '../svg';
-import { fillRoundedPath } from './parts';
+// People built from a `Pose`. Each faces left, is centred on the origin and fits a 100 by 100 box.
+import { buildEllipsePath, fillPath, fillRoundedPath, rotateShape, strokePath } from '../svg';
 
 /** Limbs are centre lines and `torso` is an outline, all as path data. */
 interface Pose {
@@ -26,12 +25,7 @@ function drawFigure(pose: Pose, color: string, background: string): string {
     strokePath(pose.farArm, color, pose.armWidth, 'round') +
     strokePath(pose.farLeg, color, pose.legWidth, 'round');
   const { x, y, radiusX, radiusY, tiltDegrees } = pose.head;
-  const head = rotateShape(
-    `<ellipse cx="${x}" cy="${y}" rx="${radiusX}" ry="${radiusY}" fill="${color}"/>`,
-    tiltDegrees,
-    x,
-    y,
-  );
+  const head = rotateShape(fillPath(buildEllipsePath(x, y, radiusX, radiusY), color), tiltDegrees, x, y);
   return farSide + drawNearSide(background, FAR_LIMB_GAP) + drawNearSide(color, 0) + head;
 }
 
@@ -63,20 +57,6 @@ export function drawRunner(color: string, background: string): string {
     farLeg: 'M2.5 3L13.5 26.5L36 11.5',
     armWidth: 8.4,
     legWidth: 9.4,
-  };
-  return drawFigure(pose, color, background);
-}
-
-export function drawPlayingChild(color: string, background: string): string {
-  const pose: Pose = {
-    head: { x: -20, y: -30, radiusX: 8.6, radiusY: 10.6, tiltDegrees: 22 },
-    torso: 'M-18 -11L-9 -18L4.3 12.5L-6 16Z',
-    nearArm: 'M-10 -13L14 -45',
-    farArm: 'M-13 -9L-25 7L-34 -5',
-    nearLeg: 'M0.8 14L-12 23L-24 44.5',
-    farLeg: 'M1 15L15 33H33',
-    armWidth: 8.6,
-    legWidth: 10.4,
   };
   return drawFigure(pose, color, background);
 }

@@ -1,6 +1,5 @@
-// Symbols centred on the origin.
-import { COLORS, drawCircle, fillPath, rotateShape, strokePath } from '../svg';
-import { type ArrowStyle, drawCurvedArrow } from './arrows';
+// Symbols of prohibitory signs, centred on the origin.
+import { COLORS, drawCircle, fillPath, strokePath } from '../svg';
 
 /** A bulb horn with its bell on the left; 100 wide and 54 high. */
 export function drawHorn(color: string): string {
@@ -20,12 +19,4 @@ export function drawExplosion(): string {
   );
   const core = fillPath('M-10 25L-17 4L-9 8L-9.5 -6L-2 4L6 -7V7L13 2L5 25L-2 22Z', COLORS.red);
   return burst + core;
-}
-
-/** Three arrows that run counterclockwise on a circle of `radius`. Each shaft spans `sweepDegrees`. */
-export function drawRoundaboutArrows(radius: number, sweepDegrees: number, style: ArrowStyle): string {
-  const sweep = (sweepDegrees * Math.PI) / 180;
-  const shaft = `M${radius * Math.cos(sweep)} ${radius * Math.sin(sweep)}A${radius} ${radius} 0 0 0 ${radius} 0`;
-  const arrow = drawCurvedArrow(shaft, [radius, 0], -8, style);
-  return [0, 120, 240].map((degrees) => rotateShape(arrow, degrees)).join('');
 }

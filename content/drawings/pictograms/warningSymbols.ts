@@ -1,10 +1,10 @@
 // Symbols of warning signs, in the 200 by 178 coordinates of the warning triangle.
+import { drawText } from '../lettering';
 import {
   clipShape,
   COLORS,
   drawCircle,
   drawRectangle,
-  drawText,
   fillPath,
   mirrorShape,
   rotateShape,
@@ -12,8 +12,6 @@ import {
   translateShape,
 } from '../svg';
 import { drawCarFront, drawCarRear } from './frontVehicles';
-import { fillRoundedPath } from './parts';
-import { drawPedestrian } from './people';
 import { drawCarSide } from './sideVehicles';
 
 const { black, white } = COLORS;
@@ -82,10 +80,6 @@ export function drawUnevenRoad(): string {
   );
 }
 
-export function drawSpeedHump(): string {
-  return fillPath('M37 150V143H57C70 143 74 124 100 124S130 143 143 143H163V150Z', black);
-}
-
 export function drawLooseGravel(): string {
   const trails = fillPath(
     'M84 152L103 128L105 130L85.5 153ZM91 152L132 124L134 127L92 153.5ZM108 152L128 145L129 148L108.5 153.5Z',
@@ -113,12 +107,6 @@ export function drawSoftShoulder(): string {
     [135, 144, 2.2],
   ]);
   return drawRectangle(44, 136.5, 54, 11, black) + drawTiltedCar(112, 115, 0.51) + gravel;
-}
-
-export function drawCrossingPedestrian(): string {
-  const sideStripe = fillPath('M44 154L55.5 138H66L60 154Z', black);
-  const stripes = sideStripe + mirrorShape(sideStripe, 99) + fillPath('M92 154L93.5 138H104L106 154Z', black);
-  return stripes + translateShape(drawPedestrian(black, white), 101, 97.5, 1.02);
 }
 
 export function drawFallingRocks(): string {
@@ -152,14 +140,6 @@ export function drawWindsock(): string {
   );
 }
 
-export function drawAirplane(): string {
-  const wing = fillRoundedPath('M17 4L-27 59H-35L-8 14Q-5 8 -10 4Z', black, 0.5);
-  const tailplane = fillRoundedPath('M-26 3L-37 16H-43L-37 3Z', black, 0.5);
-  const fuselage = fillPath('M-38 -3.5L-10 -5H52C62 -5 62 5 52 5H-10L-38 3.5Z', black);
-  const oppositeSide = `<g transform="scale(1 -1)">${wing}${tailplane}</g>`;
-  return translateShape(rotateShape(fuselage + wing + tailplane + oppositeSide, 30), 104, 114, 0.98);
-}
-
 export function drawTunnel(): string {
   const portal = fillPath('M57 154V117C57 94 76 78 100 78S143 94 143 117V154L128 133H95Z', black);
   const exit = fillPath('M95 133V119A16.5 16.5 0 0 1 128 119V134H95Z', white);
@@ -167,12 +147,11 @@ export function drawTunnel(): string {
 }
 
 export function drawTrafficQueue(): string {
-  const halo = fillRoundedPath('M-47 18V-9H-41L-31 -42H31L41 -9H47V18Z', white, 6);
-  const car = halo + drawCarRear(black, white);
+  const car = drawCarRear(black, white);
   return (
-    translateShape(car, 84, 106, 0.43) +
-    translateShape(car, 104, 119, 0.47) +
-    translateShape(car, 124, 133, 0.52)
+    translateShape(car, 82, 107, 0.41) +
+    translateShape(car, 102, 119, 0.45) +
+    translateShape(car, 124, 132, 0.51)
   );
 }
 
@@ -188,5 +167,6 @@ export function drawBoxJunction(): string {
   const diagonals = Array.from({ length: 9 }, (_, index) => `M${-32 + index * 22} 106l88 46`).join('');
   const hatching = strokePath(diagonals, black, 1.3);
   const grid = clipShape(hatching + mirrorShape(hatching, CENTER_X), box) + strokePath(box, black, 1.3);
-  return grid + translateShape(drawCarRear(black, white), CENTER_X, 102, 0.66);
+  const clearance = drawRectangle(65, 100, 70, 18.5, white, 4);
+  return grid + clearance + translateShape(drawCarRear(black, white), CENTER_X, 103, 0.64);
 }
