@@ -10,6 +10,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { createPreviewServices } from './createPreviewServices';
 import { seedUserData } from './seedUserData';
 import { simulateFontScale } from './simulateFontScale';
+import { stubBackButton } from './stubBackButton';
 
 // The export inlines the variable and drops the other branch, so the empty build bundles no content file.
 const content: Content =
@@ -19,6 +20,7 @@ const content: Content =
 
 const options = new URLSearchParams(window.location.search);
 simulateFontScale(Number(options.get('fontScale') ?? 1));
+stubBackButton();
 const services = createPreviewServices(options.get('storage'));
 
 if (options.has('seed')) {

@@ -8,7 +8,13 @@ import { waitForVisibleText } from './support/viewport';
 
 const normalizeSpaces = (text: string) => text.replace(/\s+/g, ' ');
 
+/** Replaces `Math.random` with a Lehmer generator, so that each run draws the same questions. */
+const SEED_RANDOM_SCRIPT =
+  '{ let state = 1; Math.random = () => (state = (state * 48271) % 2147483647) / 2147483647; }';
+
 async function startRulesQuiz(page: Page): Promise<void> {
+  await page.addInitScript(SEED_RANDOM_SCRIPT);
+  await page.reload();
   await tapControl(page, 'Тесты');
   await tapControl(page, /^Правила$/);
   await tapControl(page, 'Начать тест');
