@@ -2,6 +2,9 @@ import type { SearchIndex } from './buildSearchIndex';
 import { rankDocuments } from './ranking/rankDocuments';
 import { listHighlightTerms } from './results/listHighlightTerms';
 
+/** Drops a passing mention in a long text when another candidate has the words in its title. */
+const MIN_SCORE_SHARE = 0.3;
+
 export interface FilterResult {
   ids: string[];
   /** The input of `findHighlights`. */
@@ -16,7 +19,8 @@ export function filterIds(index: SearchIndex, query: string, candidateIds: strin
   const { documents, speedMatch } = ranking;
   if (speedMatch?.type === 'belowThreshold') return { ids: [], highlightTerms: [] };
 
-  const hits = documents.filter((hit) => (documents[0]?.isPinned ? hit.isPinned : hit.hasAllWords));
+  const matches = documents.filter((hit) => (documents[0]?.isPinned ? hit.isPinned : hit.hasAllWords));
+  const hits = matches.filter((hit) => hit.isPinned || hit.score >= matches[0]!.score * MIN_SCORE_SHARE);
   return {
     ids: hits.map((hit) => hit.document.id),
     highlightTerms: listHighlightTerms(index, ranking, hits),

@@ -20,6 +20,7 @@ describe('stemWord', () => {
     ['тонна', 'тоннель'],
     ['перед', 'передал'],
     ['лишение', 'лишенный'],
+    ['понятые', 'понятие'],
   ])('gives %s and %s different stems', (left, right) => {
     expect(stemWord(left)).not.toBe(stemWord(right));
   });

@@ -39,6 +39,8 @@ function getNumberTier(document: SearchDocument, citation: CitationQuery): numbe
   const label = document.label?.replace('-', '.');
   const isRequestedUnit = citation.isNote === (document.kind === 'note');
   if (number === citation.number) {
+    // A bare "12" is far more often the start of 12.8 than item 12 of the admission provisions.
+    if (document.kind === 'admission' && !citation.scope && !number.includes('.')) return TIERS.segmentPrefix;
     if (!isRequestedUnit) return TIERS.sameArticle;
     return citation.partLabel === undefined || citation.partLabel === label ? TIERS.exact : TIERS.sameArticle;
   }

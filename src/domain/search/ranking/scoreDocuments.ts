@@ -22,6 +22,8 @@ export interface ScoredDocument {
 
 /** The weighted share of the required words that a document must have. */
 const MIN_COVERAGE = 0.3;
+/** The same for a document none of whose phrases match. */
+const MIN_BODY_COVERAGE = 0.65;
 const VARIANT_FACTOR = 0.93;
 const SPECIAL_CASE_FACTOR = 0.85;
 /** A title with one of these is a special case, which ranks lower unless the query names it. */
@@ -62,7 +64,7 @@ export function scoreDocuments(
   const requiredShares = query.words.map(({ role }, wordIndex) =>
     role === 'required' ? wordShares[wordIndex]! : 0,
   );
-  const maxMissingShare = sumValues(requiredShares) * (1 - MIN_COVERAGE);
+  const totalRequiredShare = sumValues(requiredShares);
 
   const getPhraseScore = scorePhrases(index, query.words, matches, wordShares);
   const quotes = findQuotes(index, query);
@@ -81,11 +83,13 @@ export function scoreDocuments(
       if (strength > 0) wordScore += wordShares[wordIndex]! * strength;
       else missingShare += requiredShares[wordIndex]!;
     }
-    if (missingShare > maxMissingShare) return;
+    const coverage = 1 - missingShare / totalRequiredShare;
+    const phraseScore = coverage < MIN_COVERAGE ? 0 : getPhraseScore(documentIndex);
+    if (phraseScore === 0 && coverage < MIN_BODY_COVERAGE) return;
 
     const document = index.documents[documentIndex]!;
     const quote = quotes.get(documentIndex);
-    let score = (wordScore + getPhraseScore(documentIndex) + (quote?.score ?? 0)) * priors[document.kind];
+    let score = (wordScore + phraseScore + (quote?.score ?? 0)) * priors[document.kind];
     if (document.isVariant) score *= VARIANT_FACTOR;
     if (specialCases.has(documentIndex)) score *= SPECIAL_CASE_FACTOR;
     const hasAllWords = missingShare === 0;
