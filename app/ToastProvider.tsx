@@ -4,7 +4,7 @@ import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react
 import { Toast } from '../src/components/common/Toast';
 import { ToastContext } from '../src/contexts/ToastContext';
 
-const OVERLAY_STYLE = [StyleSheet.absoluteFill, { pointerEvents: 'none' }] as const;
+const OVERLAY_STYLE = { ...StyleSheet.absoluteFill, pointerEvents: 'none' } as const;
 
 export function ToastProvider({ children }: PropsWithChildren) {
   const [toast, setToast] = useState<{ message: string; sequenceNumber: number }>();
@@ -18,11 +18,13 @@ export function ToastProvider({ children }: PropsWithChildren) {
     <ToastContext value={showToast}>
       {children}
       {/* Always mounted: KeyboardAvoidingView ignores a keyboard that was open before it mounted. */}
-      <KeyboardAvoidingView behavior="padding" style={OVERLAY_STYLE}><View className="flex-1">
-      {toast && (
-        <Toast key={toast.sequenceNumber} message={toast.message} onDismiss={() => setToast(undefined)} />
-      )}
-</View></KeyboardAvoidingView>
+      <KeyboardAvoidingView behavior="padding" style={OVERLAY_STYLE}>
+        <View className="flex-1">
+          {toast && (
+            <Toast key={toast.sequenceNumber} message={toast.message} onDismiss={() => setToast(undefined)} />
+          )}
+        </View>
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }

@@ -25,7 +25,13 @@ export function BottomSheet({ title, isFullHeight, onDismiss, children }: Bottom
 
   // A Reanimated `entering` animation would keep the sheet's first frame, and the iOS calendar is sized later.
   return (
-    <Modal transparent animationType="fade" statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onDismiss}
+    >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
         <View className="flex-1 bg-backdrop" style={createColorVariables(theme)}>
           <Pressable
@@ -33,13 +39,16 @@ export function BottomSheet({ title, isFullHeight, onDismiss, children }: Bottom
             onPress={onDismiss}
             style={{ minHeight: insets.top + MIN_BACKDROP_HEIGHT, flexGrow: isFullHeight ? 0 : 1 }}
           />
-            <View className={`rounded-t-bar bg-page ${isFullHeight ? 'flex-1' : 'shrink'}`} style={{ paddingBottom: insets.bottom }}>
-              <View className="flex-row items-center py-2 pl-4 pr-1">
-                <SectionTitle title={title} className="flex-1" />
-                <IconButton icon="close" label="Закрыть" onPress={onDismiss} />
-              </View>
-              <View className={isFullHeight ? 'flex-1' : 'shrink'}>{children}</View>
+          <View
+            className={`rounded-t-bar bg-page ${isFullHeight ? 'flex-1' : 'shrink'}`}
+            style={{ paddingBottom: insets.bottom }}
+          >
+            <View className="flex-row items-center py-2 pl-4 pr-1">
+              <SectionTitle title={title} className="flex-1" />
+              <IconButton icon="close" label="Закрыть" onPress={onDismiss} />
             </View>
+            <View className={isFullHeight ? 'flex-1' : 'shrink'}>{children}</View>
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Modal>

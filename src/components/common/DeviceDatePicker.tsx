@@ -23,9 +23,9 @@ function AndroidDatePicker({ value, maximumDate, onSelect, onDismiss }: DatePick
     }),
   );
   useEffect(() => {
-Keyboard.dismiss();
-openDialog();
-}, []);
+    Keyboard.dismiss();
+    openDialog();
+  }, []);
   return null;
 }
 

@@ -23,7 +23,11 @@ export function Screen({ title, onBack, actions, footer, children }: ScreenProps
   // An edge-to-edge Android window is not resized for the keyboard, so both platforms need the padding.
   // The keyboard covers the bottom inset, so the offset subtracts it.
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-safeAreaStyle.paddingBottom} style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-safeAreaStyle.paddingBottom}
+      style={{ flex: 1 }}
+    >
       <View className="flex-1 bg-page" style={safeAreaStyle}>
         {title !== undefined && <ScreenHeader title={title} onBack={onBack} actions={actions} />}
         <View className="flex-1">{children}</View>

@@ -36,7 +36,7 @@ export function CalculatorScreen({ route, navigation }: ScreenProps<'Calculator'
             <TextField
               label="Сумма, ₽"
               keyboardType="number-pad"
- inputAccessoryViewButtonLabel="Готово"
+              inputAccessoryViewButtonLabel="Готово"
               maxLength={MAX_AMOUNT_INPUT_LENGTH}
               {...form.amountField}
             />

@@ -68,8 +68,9 @@ export function SettingsScreen() {
         </Section>
         <Section title="Мои данные">
           <AppText size="label" tone="secondary">
-            Избранное, проверки и результаты тестов хранятся на этом телефоне: приложение их никуда не отправляет.
-{Platform.OS === 'ios' && ' Они входят в резервную копию iPhone, если она включена.'}
+            Избранное, проверки и результаты тестов хранятся на этом телефоне: приложение их никуда не
+            отправляет.
+            {Platform.OS === 'ios' && ' Они входят в резервную копию iPhone, если она включена.'}
           </AppText>
           {unavailableMessage && <Notice tone="error" text={unavailableMessage} />}
           <AppButton
