@@ -3,6 +3,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { useColorScheme, View } from 'react-native';
@@ -32,6 +33,7 @@ export function ThemeRoot({ children }: PropsWithChildren) {
   return (
     <View className="flex-1 bg-page" style={colorVariables} onLayout={() => systemUi.hideSplashScreen()}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
+      <NavigationBar style="auto" />
       <PaperProvider theme={theme}>{children}</PaperProvider>
     </View>
   );
