@@ -26,6 +26,7 @@ parts:
       - буксировка без стажа
       - груз упал на дорогу
       - щебень без полога
+      - не закрепил груз
     sanctions:
       - subject: unspecified
         alternatives:

@@ -53,6 +53,7 @@ parts:
       - бесконтактное ДТП уехал
       - уехал после ДТП
       - виновник скрылся
+      - задел зеркало и уехал
     sanctions:
       - subject: unspecified
         alternatives:

@@ -31,6 +31,7 @@ parts:
       - камера на ремень
       - отстегнулся
       - пассажир сзади без ремня
+      - мотоциклист с непокрытой головой
     sanctions:
       - subject: unspecified
         alternatives:

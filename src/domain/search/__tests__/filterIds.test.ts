@@ -38,6 +38,10 @@ describe('filterIds', () => {
     expect(filter(query, partIds)[0]).toBe('admin:12.5:3.1');
   });
 
+  it('matches a diminutive', () => {
+    expect(filter('пьяненький', partIds)[0]).toBe('admin:12.8:1');
+  });
+
   it('matches glossary terms', () => {
     expect(filter('велик', ['clause:1.2:обгон', 'clause:1.2:велосипед'])).toEqual(['clause:1.2:велосипед']);
   });

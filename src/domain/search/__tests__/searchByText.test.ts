@@ -13,6 +13,9 @@ describe('search by text', () => {
     ['a prefix', 'тонир', 'admin:12.5:3.1'],
     ['joined words', 'непристегнут', 'admin:12.6:0'],
     ['a split word', 'евро протокол', 'clause:2.6.1'],
+    ['a diminutive', 'пьяненький', 'admin:12.8:1'],
+    ['a country adjective', 'нанял водителя с молдавскими правами', 'admin:12.32.1:0'],
+    ['one known word among unknown ones', 'фыщжъх ъхжщыф щжъхфы тонировка', 'admin:12.5:3.1'],
     ['a query with an unknown word', 'тонировка фыщжъх', 'admin:12.5:3.1'],
   ])('finds the provision by %s', (_, query, expectedId) => {
     expect(getFirstHitId(query)).toBe(expectedId);
@@ -27,6 +30,8 @@ describe('search by text', () => {
     ['штраф за кирпич', 'admin:12.16:1'],
     ['знак остановка запрещена', 'sign:3.27'],
     ['можно ли ехать по обочине', 'clause:9.9'],
+    ['можно ли разворот под знак поворот налево запрещён', 'sign:3.18.2'],
+    ['знак с домиком и играющими детьми', 'sign:5.21'],
     ['что такое обгон', 'clause:1.2:обгон'],
   ])('takes the kind of answer from the wording of "%s"', (query, expectedId) => {
     expect(getFirstHitId(query)).toBe(expectedId);
@@ -41,6 +46,24 @@ describe('search by text', () => {
 
   it('ranks the part for a repeated offence first only when the query names repetition', () => {
     expect(['встречка', 'встречка повторно'].map(getFirstHitId)).toEqual(['admin:12.15:4', 'admin:12.15:5']);
+  });
+
+  it.each(['аптечка', 'огнетушитель'])('opens the notes of the list of faults for "%s"', (query) => {
+    expect(getFirstHitId(query)).toBe('fault:примечания');
+  });
+
+  it('offers no penalty when the subject of the question is unknown', () => {
+    expect(listHitIds('штраф за фыщжъх')).toEqual([]);
+  });
+
+  it('omits a part that matches only through the search terms of its article', () => {
+    const ids = listHitIds('обгон');
+    expect(ids).toContain('admin:12.15:4');
+    expect(ids).not.toContain('admin:12.15:2');
+  });
+
+  it('keeps a strong hit of the second group within the first three rows', () => {
+    expect(listHitIds('двойная сплошная').slice(0, 3)).toContain('marking:1.3');
   });
 
   it('lists at most two parts of a procedural article', () => {

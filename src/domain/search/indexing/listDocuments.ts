@@ -52,6 +52,15 @@ export interface SearchDocument {
   isVariant?: boolean;
 }
 
+export function isActDocument({ kind }: SearchDocument): boolean {
+  return kind === 'act' || kind === 'actSection';
+}
+
+/** True for a row of the codes, the Rules or their annexes. */
+export function isProvision(document: SearchDocument): boolean {
+  return document.kind !== 'topic' && !isActDocument(document);
+}
+
 const TRAFFIC_CHAPTER = 12;
 
 const SIGN_CONTEXTS: Record<SignGroup, string> = {

@@ -1,12 +1,13 @@
 import type { SearchIndex } from '../buildSearchIndex';
 import { STOP_TERM_ID } from '../indexing/Vocabulary';
 import { parseWordList } from '../text/foldText';
+import { listBaseStems } from '../text/listBaseStems';
 import { stemWord } from '../text/stemWord';
 import { NEGATION_STEM } from '../text/stopWords';
 
 /** One interpretation of a typed word. */
 export interface Reading {
-  kind: 'exact' | 'split' | 'completion' | 'related' | 'typo';
+  kind: 'exact' | 'split' | 'completion' | 'base' | 'related' | 'typo';
   termIds: number[];
   /** 1 for the word itself, less for a guess. */
   weight: number;
@@ -20,6 +21,9 @@ const READING_WEIGHTS = {
   completionOfKnownWord: 0.55,
   related: 0.62,
   unprefixed: 0.7,
+  base: 0.9,
+  /** For the start of a keyword that only looks like a form of another word: «пешех» and «пеший». */
+  stemOfPrefix: 0.8,
   typo: 0.92,
   secondTypo: 0.75,
   /** A factor for a guess that occurs only in bodies. */
@@ -27,6 +31,8 @@ const READING_WEIGHTS = {
 };
 
 const MIN_PROMOTED_WEIGHT = 0.85;
+/** A shorter keyword is as likely to be the start of another word: «сто», «стоянка». */
+const MIN_WHOLE_WORD_LENGTH = 4;
 const MIN_TYPO_WORD_LENGTH = 4;
 const MIN_TWO_TYPO_WORD_LENGTH = 8;
 const MAX_TYPO_READING_COUNT = 6;
@@ -100,6 +106,16 @@ function listUnprefixed(index: SearchIndex, stem: string): Reading[] {
   });
 }
 
+/** Reads «пьяненький» as «пьяный». */
+function listBaseWords({ vocabulary, keywordCount }: SearchIndex, stem: string): Reading[] {
+  return listBaseStems(stem).flatMap((baseStem): Reading[] => {
+    const termId = vocabulary.stems.termIds.get(baseStem);
+    return termId !== undefined && termId < keywordCount
+      ? [{ kind: 'base', termIds: [termId], weight: READING_WEIGHTS.base }]
+      : [];
+  });
+}
+
 function listTypos(index: SearchIndex, word: string, stem: string, maxDistance: number): Reading[] {
   const { words, stems } = index.vocabulary;
   const ending = word.startsWith(stem) ? word.slice(stem.length) : undefined;
@@ -166,7 +182,8 @@ export function listReadings(index: SearchIndex, word: string, isLast: boolean):
   const isKnown = isKeyword || index.vocabulary.words.termIds.has(word);
 
   const { completionOfKnownWord, completionOfUnknownWord } = READING_WEIGHTS;
-  const isWholeKeyword = isKeyword && index.vocabulary.words.termIds.has(word) && word.length > 2;
+  const isWholeKeyword =
+    isKeyword && index.vocabulary.words.termIds.has(word) && word.length >= MIN_WHOLE_WORD_LENGTH;
   const completions =
     isLast || (!isKeyword && word.length > 2)
       ? listCompletions(index, word, isWholeKeyword ? completionOfKnownWord : completionOfUnknownWord)
@@ -174,12 +191,15 @@ export function listReadings(index: SearchIndex, word: string, isLast: boolean):
   const isBeingTyped = isLast && completions.some(({ termIds }) => termIds[0]! < index.keywordCount);
   const corrections = isKnown || isBeingTyped ? [] : removeDuplicates(listCorrections(index, word, stem));
 
+  const exactWeight =
+    isBeingTyped && !index.vocabulary.words.termIds.has(word) ? READING_WEIGHTS.stemOfPrefix : 1;
   const readings = removeDuplicates([
-    ...(termId === undefined ? [] : [{ kind: 'exact' as const, termIds: [termId], weight: 1 }]),
+    ...(termId === undefined ? [] : [{ kind: 'exact' as const, termIds: [termId], weight: exactWeight }]),
     ...completions,
     ...listSplits(index, word, isKeyword),
     ...listRelatedStems(index, stem),
     ...(isKeyword ? [] : listUnprefixed(index, stem)),
+    ...(isKnown || isBeingTyped ? [] : listBaseWords(index, stem)),
     ...corrections.slice(0, MAX_TYPO_READING_COUNT),
   ]);
   return termId === undefined ? promoteBestGuess(readings) : readings;

@@ -63,6 +63,16 @@ function searchCitation(
   return { pinned, textSearch: { ...textSearch, documents } };
 }
 
+/** Drops a part that matches only through its article when a better part of that article matches by itself. */
+function dropInheritedMatches(sortedHits: ScoredDocument[]): ScoredDocument[] {
+  const matchedPageIds = new Set<string>();
+  return sortedHits.filter(({ document, isInheritedOnly, isPinned }) => {
+    if (isInheritedOnly) return !matchedPageIds.has(document.pageId);
+    if (!isPinned) matchedPageIds.add(document.pageId);
+    return true;
+  });
+}
+
 /** Adds the text score of each `pinned` document to it, drops weak partial matches and sorts the rest. */
 function mergeDocuments(pinned: ScoredDocument[], found: ScoredDocument[], isCandidate: DocumentPredicate) {
   const pinnedByIndex = new Map(pinned.map((hit) => [hit.documentIndex, hit]));
@@ -75,10 +85,11 @@ function mergeDocuments(pinned: ScoredDocument[], found: ScoredDocument[], isCan
     return true;
   });
   const minPartialScore = bestScore * MIN_PARTIAL_SCORE_SHARE;
-  return pinned
+  const sortedHits = pinned
     .filter(({ document }) => isCandidate(document))
     .concat(unpinned.filter(({ hasAllWords, score }) => hasAllWords || score >= minPartialScore))
     .sort(compareScores);
+  return dropInheritedMatches(sortedHits);
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { SearchIndex } from '../buildSearchIndex';
-import type { SearchDocument } from '../indexing/listDocuments';
+import { isActDocument, type SearchDocument } from '../indexing/listDocuments';
 import { getTermPositions } from '../indexing/postings';
 import type { ExpandedQuery } from '../query/expandQuery';
 import { parseWordList } from '../text/foldText';
@@ -16,14 +16,16 @@ export interface ScoredDocument {
   hasAllWords: boolean;
   /** True when the query names the document by its number or by a speed. */
   isPinned: boolean;
+  /** True when the query matches only the title or the search terms of the article or section. */
+  isInheritedOnly?: boolean;
   /** The position at which the document has all words of the query in a row. */
   quotePosition?: number;
 }
 
-/** The weighted share of the required words that a document must have. */
-const MIN_COVERAGE = 0.3;
-/** The same for a document none of whose phrases match. */
+/** The weighted share of the required words that a document must have when none of its phrases match. */
 const MIN_BODY_COVERAGE = 0.65;
+/** For an act that has no matching phrase and no quote: a long text has most words somewhere. */
+const ACT_BODY_FACTOR = 0.6;
 const VARIANT_FACTOR = 0.93;
 const SPECIAL_CASE_FACTOR = 0.85;
 /** A title with one of these is a special case, which ranks lower unless the query names it. */
@@ -52,13 +54,14 @@ function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
-/** Scores the documents that have enough of the required words. `cueText` is read for the query's intent. */
+/** Scores the documents that have `minCoverage` of the required words. `cueText` is read for the query's intent. */
 export function scoreDocuments(
   index: SearchIndex,
   query: ExpandedQuery,
   matches: QueryMatches,
   wordWeights: number[],
   cueText: string,
+  minCoverage: number,
 ): ScoredDocument[] {
   const wordShares = wordWeights.map((weight) => weight / sumValues(wordWeights));
   const requiredShares = query.words.map(({ role }, wordIndex) =>
@@ -66,7 +69,7 @@ export function scoreDocuments(
   );
   const totalRequiredShare = sumValues(requiredShares);
 
-  const getPhraseScore = scorePhrases(index, query.words, matches, wordShares);
+  const phraseScores = scorePhrases(index, query.words, matches, wordShares, minCoverage);
   const quotes = findQuotes(index, query);
   const specialCases = findSpecialCases(index, matches);
   const priors = getPriors(cueText);
@@ -84,21 +87,27 @@ export function scoreDocuments(
       else missingShare += requiredShares[wordIndex]!;
     }
     const coverage = 1 - missingShare / totalRequiredShare;
-    const phraseScore = coverage < MIN_COVERAGE ? 0 : getPhraseScore(documentIndex);
+    const phraseScore = coverage < minCoverage ? 0 : phraseScores.getScore(documentIndex);
     if (phraseScore === 0 && coverage < MIN_BODY_COVERAGE) return;
 
     const document = index.documents[documentIndex]!;
     const quote = quotes.get(documentIndex);
     let score = (wordScore + phraseScore + (quote?.score ?? 0)) * priors[document.kind];
+    if (phraseScore === 0 && !quote && isActDocument(document)) score *= ACT_BODY_FACTOR;
     if (document.isVariant) score *= VARIANT_FACTOR;
     if (specialCases.has(documentIndex)) score *= SPECIAL_CASE_FACTOR;
     const hasAllWords = missingShare === 0;
+    const isInheritedOnly =
+      phraseScore > 0 &&
+      phraseScores.ownMatchFlags[documentIndex] === 0 &&
+      matches.words.every(({ bodyPositions }) => bodyPositions[documentIndex] === 0);
     scoredDocuments.push({
       document,
       documentIndex,
       score,
       hasAllWords,
       isPinned: false,
+      isInheritedOnly,
       quotePosition: quote?.position,
     });
   }

@@ -17,23 +17,27 @@ const INHERITED_FOCUS_FACTOR = 0.3;
 const UNCOVERED_PHRASE_FACTOR = 0.35;
 /** For a negation on one side only: «оплатил штраф» and «не оплатил штраф». */
 const OPPOSITE_FACTOR = 0.75;
-const MIN_QUERY_COVERAGE = 0.3;
 /** Above the rounding of a 32-bit float, so that a title is not displaced by an equal search term. */
 const SCORE_TOLERANCE = 1e-6;
 
-/** Scores a document's titles and search terms. */
-export type PhraseScorer = (documentIndex: number) => number;
+export interface PhraseScores {
+  /** Scores a document's titles and search terms. */
+  getScore: (documentIndex: number) => number;
+  /** By document index: 1 when a phrase matched that the document does not inherit. */
+  ownMatchFlags: Uint8Array;
+}
 
 /**
  * Rates each matched phrase by how much of the query it covers and how much of it the query covers.
- * `wordShares` holds the weights of `words` and sums to 1.
+ * `wordShares` holds the weights of `words` and sums to 1. A phrase must cover `minCoverage` of the query.
  */
 export function scorePhrases(
   index: SearchIndex,
   words: QueryWord[],
   matches: QueryMatches,
   wordShares: number[],
-): PhraseScorer {
+  minCoverage: number,
+): PhraseScores {
   const { fields, termIds } = index.stream;
   const { tokenStrengths } = matches;
   const documentCount = index.documents.length;
@@ -41,6 +45,7 @@ export function scorePhrases(
   const secondScores = new Float32Array(documentCount);
   const exactBonuses = new Float32Array(documentCount);
   const focusSums = new Float32Array(documentCount);
+  const ownMatchFlags = new Uint8Array(documentCount);
   const termWeights = new Float32Array(index.keywordCount);
   const isScored = new Uint8Array(index.phraseFieldCount);
 
@@ -58,7 +63,7 @@ export function scorePhrases(
       queryCoverage +=
         wordShares[wordIndex]! * (phraseStrengths[fieldIndex]! || contextStrengths[documentIndex]!);
     }
-    if (queryCoverage < MIN_QUERY_COVERAGE) return;
+    if (queryCoverage < minCoverage) return;
 
     let matchedWeight = 0;
     let totalWeight = 0;
@@ -89,7 +94,9 @@ export function scorePhrases(
       secondScores[documentIndex] = score;
     }
 
-    const focusFactor = kind === 'title' || kind === 'searchTerm' ? 1 : INHERITED_FOCUS_FACTOR;
+    const isOwnPhrase = kind === 'title' || kind === 'searchTerm';
+    if (isOwnPhrase) ownMatchFlags[documentIndex] = 1;
+    const focusFactor = isOwnPhrase ? 1 : INHERITED_FOCUS_FACTOR;
     focusSums[documentIndex]! += (focusFactor * queryCoverage * queryCoverage * (1 + phraseCoverage)) / 2;
   }
 
@@ -97,7 +104,7 @@ export function scorePhrases(
     if (role === 'required') matches.words[wordIndex]!.phraseIndexes.forEach(scorePhrase);
   });
 
-  return (documentIndex) => {
+  function getScore(documentIndex: number): number {
     const focus = focusSums[documentIndex]!;
     if (focus === 0) return 0;
     return (
@@ -106,5 +113,6 @@ export function scorePhrases(
       exactBonuses[documentIndex]! +
       (FOCUS_WEIGHT * focus) / (focus + FOCUS_SATURATION)
     );
-  };
+  }
+  return { getScore, ownMatchFlags };
 }

@@ -1,4 +1,5 @@
 import type { SearchIndex } from '../buildSearchIndex';
+import { isProvision } from '../indexing/listDocuments';
 import { expandQuery, type ExpandedQuery } from '../query/expandQuery';
 import { guessSpelling } from './correctSpelling';
 import { matchQuery, type QueryMatches } from './matchQuery';
@@ -13,7 +14,12 @@ export interface TextSearch {
   documents: ScoredDocument[];
 }
 
-/** With `isStrict`, a word does not match other words of the same root. */
+/** The weighted share of the query that a document and a phrase must cover. */
+const MIN_COVERAGE = 0.3;
+/** Replaces `MIN_COVERAGE` when that leaves no provision. */
+const FALLBACK_COVERAGE = 0.12;
+
+/** With `isStrict`, a word does not match other words of the same root, and there is no fallback. */
 export function searchText(index: SearchIndex, text: string, isStrict: boolean): TextSearch {
   const { words, variants } = expandQuery(index, text);
   const query = {
@@ -23,6 +29,13 @@ export function searchText(index: SearchIndex, text: string, isStrict: boolean):
   };
   const matches = matchQuery(index, query);
   const wordWeights = words.map((word, wordIndex) => weighQueryWord(index, word, matches.words[wordIndex]!));
-  const documents = scoreDocuments(index, query, matches, wordWeights, guessSpelling(text, query));
+  const cueText = guessSpelling(text, query);
+  const findDocuments = (minCoverage: number) =>
+    scoreDocuments(index, query, matches, wordWeights, cueText, minCoverage);
+  const closeMatches = findDocuments(MIN_COVERAGE);
+  const documents =
+    isStrict || closeMatches.some(({ document }) => isProvision(document))
+      ? closeMatches
+      : findDocuments(FALLBACK_COVERAGE);
   return { query, matches, wordWeights, documents };
 }

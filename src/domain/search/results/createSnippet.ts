@@ -1,5 +1,6 @@
 import { flattenText } from '../../../utils/textBlocks';
 import type { SearchIndex } from '../buildSearchIndex';
+import { isActDocument } from '../indexing/listDocuments';
 import { FIELD_WEIGHTS } from '../ranking/matchQuery';
 import type { ScoredDocument } from '../ranking/scoreDocuments';
 import type { TextSearch } from '../ranking/searchText';
@@ -29,7 +30,7 @@ export function createSnippet(
 ): string | undefined {
   const { documentIndex, document, quotePosition = 0 } = hit;
   const { fields, fieldIndexes, offsets } = index.stream;
-  const isAct = document.kind === 'actSection' || document.kind === 'act';
+  const isAct = isActDocument(document);
 
   let position = 0;
   let maxWeight = 0;

@@ -1,5 +1,5 @@
 import type { SearchGroupKind } from '../../../types/search';
-import type { DocumentKind } from '../indexing/listDocuments';
+import { isProvision, type DocumentKind } from '../indexing/listDocuments';
 import type { ScoredDocument } from '../ranking/scoreDocuments';
 
 export interface RankedGroup {
@@ -11,8 +11,13 @@ const MAX_GROUP_SIZE = 50;
 const MAX_PROCEDURAL_HITS_PER_ARTICLE = 2;
 /** A hit must have this share of its group's best score. Acts are exempt: they are searched for any mention. */
 const MIN_GROUP_SCORE_SHARE = 0.4;
-/** A provision with this share of the best topic's score is shown before the topics. */
-const MIN_PROVISION_SCORE_SHARE = 0.4;
+/** The same, of the best provision's score. */
+const MIN_BEST_SCORE_SHARE = 0.3;
+/** A provision with this share of the score of the best topic or act is shown before that group. */
+const MIN_PROVISION_SCORE_SHARES: Partial<Record<SearchGroupKind, number>> = { topic: 0.4, act: 0.85 };
+/** A group with this share of the best score is a rival, and a hit needs this share of the rival's to precede it. */
+const MIN_RIVAL_SCORE_SHARE = 0.85;
+const UNTRIMMED_HIT_COUNT = 2;
 
 const GROUP_KINDS: Record<DocumentKind, SearchGroupKind> = {
   trafficOffence: 'article',
@@ -40,21 +45,47 @@ function canJoinGroup(hit: ScoredDocument, kind: SearchGroupKind, hits: ScoredDo
   return articleHits.length < MAX_PROCEDURAL_HITS_PER_ARTICLE;
 }
 
+function getBestScore({ hits }: RankedGroup): number {
+  return hits[0]!.score;
+}
+
+function isProvisionGroup({ kind }: RankedGroup): boolean {
+  return MIN_PROVISION_SCORE_SHARES[kind] === undefined;
+}
+
+/** Moves the best group of provisions before the topics and acts that do not outscore it clearly. */
+function promoteProvisions(groups: RankedGroup[]): RankedGroup[] {
+  const provisions = groups.find(isProvisionGroup);
+  if (!provisions) return groups;
+  const leadingGroups = groups.filter(
+    (group) => getBestScore(group) * (MIN_PROVISION_SCORE_SHARES[group.kind] ?? 0) > getBestScore(provisions),
+  );
+  return [...new Set([...leadingGroups, provisions, ...groups])];
+}
+
+/** Cuts the weak hits of the first group that would push a strong provision of another kind down the list. */
+function trimFirstGroup(groups: RankedGroup[]): RankedGroup[] {
+  const [first, ...others] = groups;
+  const rival = others.find(isProvisionGroup);
+  if (!first || !rival || getBestScore(rival) < getBestScore(first) * MIN_RIVAL_SCORE_SHARE) return groups;
+  const minScore = getBestScore(rival) * MIN_RIVAL_SCORE_SHARE;
+  const hits = first.hits.filter(
+    (hit, hitIndex) => hitIndex < UNTRIMMED_HIT_COUNT || hit.isPinned || hit.score >= minScore,
+  );
+  return [{ kind: first.kind, hits }, ...others];
+}
+
 /** Groups `documents`, which are sorted best first, in display order. */
 export function groupDocuments(documents: ScoredDocument[]): RankedGroup[] {
+  const bestHit = documents.find(({ document, isPinned }) => !isPinned && isProvision(document));
+  const minScore = (bestHit?.score ?? 0) * MIN_BEST_SCORE_SHARE;
   const hitsByKind = new Map<SearchGroupKind, ScoredDocument[]>();
   for (const hit of documents) {
     const kind = GROUP_KINDS[hit.document.kind];
+    if (hit.score < minScore && kind !== 'act') continue;
     const hits = hitsByKind.get(kind);
     if (!hits) hitsByKind.set(kind, [hit]);
     else if (canJoinGroup(hit, kind, hits)) hits.push(hit);
   }
-
-  const groups = [...hitsByKind].map(([kind, hits]) => ({ kind, hits }));
-  const [first, second, ...others] = groups;
-  const isTopicDemoted =
-    first?.kind === 'topic' &&
-    second &&
-    second.hits[0]!.score >= first.hits[0]!.score * MIN_PROVISION_SCORE_SHARE;
-  return isTopicDemoted ? [second, first, ...others] : groups;
+  return trimFirstGroup(promoteProvisions([...hitsByKind].map(([kind, hits]) => ({ kind, hits }))));
 }
