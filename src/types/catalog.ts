@@ -7,6 +7,7 @@ import type { ActSection, Article, LegalAct, Part, RuleClause, RuleSection, Sign
 
 export interface TextRange {
   start: number;
+  /** Exclusive. */
   end: number;
 }
 

@@ -1,7 +1,7 @@
 import type { ContentRouteName, ContentRouteParams } from '../types/navigation';
 import type { FavoriteKind } from '../types/userData';
 
-export const GLOSSARY_ID = 'clause:1.2';
+const GLOSSARY_ID = 'clause:1.2';
 
 interface IdKind {
   routeName: ContentRouteName;

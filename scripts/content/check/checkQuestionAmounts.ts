@@ -11,7 +11,7 @@ const RUBLE_AMOUNT = new RegExp(
   'g',
 );
 
-export function listRubleAmounts(text: string): number[] {
+function listRubleAmounts(text: string): number[] {
   return (text.match(RUBLE_AMOUNT) ?? []).map((amount) =>
     Number(amount.replace(/\s/g, '').replace(',', '.')),
   );

@@ -4,7 +4,7 @@ import type { Source } from '../../types/meta';
 import { formatNumericDate } from '../../utils/dates';
 import { AppText } from '../common/AppText';
 
-export function formatSourceCaption({ name, edition }: Source): string {
+function formatSourceCaption({ name, edition }: Source): string {
   return edition ? `${name} · редакция от ${formatNumericDate(edition)}` : name;
 }
 

@@ -8,7 +8,7 @@ import { RichText } from './RichText';
 
 export const WORDING_NAMES = { official: 'Официальный текст', summary: 'Изложение' };
 
-export function WordingLabel({ mode }: { mode: WordingMode }) {
+function WordingLabel({ mode }: { mode: WordingMode }) {
   return (
     <AppText size="caption" weight="strong" tone="secondary">
       {WORDING_NAMES[mode]}

@@ -1,14 +1,8 @@
+import type { TextReference } from '../../types/catalog';
 import { parseCitations } from './parseCitations';
 
 export interface ReferenceCatalog {
   hasId(id: string): boolean;
-}
-
-export interface Reference {
-  start: number;
-  /** Exclusive. */
-  end: number;
-  targetId: string;
 }
 
 /**
@@ -16,8 +10,8 @@ export interface Reference {
  * the provision, topic, guide or question that the text belongs to; it is never a target itself. A range links its
  * two ends, and «ч. 1 ст. 12.8» is one link to the part.
  */
-export function findReferences(text: string, contextId: string, catalog: ReferenceCatalog): Reference[] {
-  const references: Reference[] = [];
+export function findReferences(text: string, contextId: string, catalog: ReferenceCatalog): TextReference[] {
+  const references: TextReference[] = [];
   for (const { start, end, candidateIds, role } of parseCitations(text, contextId)) {
     const targetId = candidateIds.find((id) => catalog.hasId(id));
     if (targetId === undefined || targetId === contextId) continue;
