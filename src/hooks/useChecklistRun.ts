@@ -11,7 +11,7 @@ import {
   type AnswerUpdate,
 } from '../domain/checklists/checklistRun';
 import { RunEditor } from '../domain/checklists/RunEditor';
-import { listRemovedAnswers } from '../domain/checklists/summarizeRun';
+import { listRemovedItems } from '../domain/checklists/summarizeRun';
 import type { UserData } from '../services/database/openUserData';
 import type { StackParamList } from '../types/navigation';
 import type { ChecklistItem } from '../types/practice';
@@ -101,7 +101,7 @@ export function useChecklistRun({ templateId, runId }: StackParamList['Checklist
     },
     getAnswer,
     uncheckedCount,
-    removedAnswers: run ? listRemovedAnswers(run, template.items) : [],
+    removedItems: run ? listRemovedItems(run, template.items) : [],
     itemActions,
     links: useContentLinks(),
     requestFinish: () => (uncheckedCount > 0 ? setIsFinishDialogOpen(true) : finishRun()),

@@ -1,7 +1,8 @@
 import { useCatalog } from '../contexts/CatalogContext';
 import { getContentEntry } from '../data/getContentEntry';
 import { TRAFFIC_CHAPTER } from '../domain/fines/fineTable';
-import { getLowestFine, isFineCameraOnly, narrowSanctions } from '../domain/fines/sanctions';
+import { narrowPart } from '../domain/fines/narrowPart';
+import { getLowestFine, isFineCameraOnly } from '../domain/fines/sanctions';
 import type { GuideResultNode } from '../types/guidance';
 import type { PenaltyCardModel } from '../types/views';
 import { formatSanctions } from '../utils/formatPenalty';
@@ -17,16 +18,16 @@ export function usePenaltyCards() {
   const { rulesetParams } = catalog.content.meta;
 
   return (partId: string, condition?: GuideResultNode['condition']): PenaltyCardModel => {
-    const { article, part } = requireValue(catalog.getPart(partId), `part "${partId}"`);
+    const { article, part: wholePart } = requireValue(catalog.getPart(partId), `part "${partId}"`);
     const { citation } = requireValue(getContentEntry(catalog, partId), `entry "${partId}"`);
-    const sanctions = narrowSanctions(part.sanctions, condition, rulesetParams);
+    const part = narrowPart(wholePart, condition, rulesetParams);
+    const { sanctions } = part;
     const amountRubles = getLowestFine(sanctions);
     const calculatorParams = { partId, isCameraRecorded: isFineCameraOnly(sanctions) };
 
     return {
       part,
       citation,
-      sanctions,
       isTrafficOffence: article.chapter === TRAFFIC_CHAPTER,
       discountPercent: rulesetParams.discountPercent,
       copyPart: () => copyText([citation, part.summary, formatSanctions(sanctions)].join('\n')),

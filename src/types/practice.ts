@@ -3,7 +3,10 @@ export type ChecklistTemplateId = 'driver' | 'bus';
 export interface ChecklistItem {
   id: string;
   section: string;
+  /** A statement that is true when all is in order. */
   text: string;
+  /** The opposite statement, for the summary. Set when `partIds` is not empty. */
+  violation?: string;
   hint?: string;
   /** Id of the legal basis. */
   ref: string;

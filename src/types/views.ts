@@ -1,6 +1,5 @@
 // What hooks hand to components.
 import type { ContentLinks, TextRange } from './catalog';
-import type { Sanction } from './penalties';
 import type { ChecklistItem } from './practice';
 import type { ActSection, Part } from './provisions';
 import type { SearchGroupKind, SearchHit, SearchResult } from './search';
@@ -46,10 +45,9 @@ export interface TextFilter {
 }
 
 export interface PenaltyCardModel {
+  /** In a guide, narrowed to what the answers established. */
   part: Part;
   citation: string;
-  /** The part's sanctions, or those left after a guide's answers. */
-  sanctions: Sanction[];
   /** True in chapter 12, where the absence of removal and detention is worth stating. */
   isTrafficOffence: boolean;
   discountPercent: number;
@@ -86,6 +84,10 @@ export interface ChecklistItemActions {
 export interface SummaryItem extends ChecklistAnswer {
   /** True when a content update removed the item from the template. */
   isRemoved: boolean;
+  /** The item's wording, or that of its violation. */
+  statement: string;
+  /** A violation's chosen part or, while none is chosen, every part that it may fall under. */
+  partIds: string[];
 }
 
 export interface RunSummary {

@@ -45,6 +45,7 @@ export function createChecklistItem(number: number, partIds: string[] = []): Che
     id: `item-${number}`,
     section: 'Документы',
     text: `Проверка ${number}`,
+    violation: `Нарушена проверка ${number}`,
     ref: 'clause:2.1.1',
     partIds,
   };

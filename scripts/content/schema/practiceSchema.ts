@@ -2,13 +2,19 @@ import { z } from 'zod';
 
 import { contentId, optionalIds, shortTitle, slug, text } from './fields';
 
-const checklistItemSchema = z.strictObject({
-  id: slug,
-  text,
-  hint: text.optional(),
-  ref: contentId,
-  partIds: optionalIds,
-});
+const checklistItemSchema = z
+  .strictObject({
+    id: slug,
+    text,
+    violation: text.optional(),
+    hint: text.optional(),
+    ref: contentId,
+    partIds: optionalIds,
+  })
+  .refine(
+    (item) => item.partIds.length === 0 || item.violation !== undefined,
+    'an item with partIds requires violation',
+  );
 
 export const checklistSchema = z.strictObject({
   id: z.enum(['driver', 'bus']),

@@ -91,6 +91,11 @@ export const ChecklistItemCard = memo(function ChecklistItemCard(props: Checklis
           </View>
         )}
       </View>
+      {finding === 'violation' && partId === undefined && (
+        <AppText size="caption" weight="strong" tone="accent">
+          Выберите статью, когда она известна
+        </AppText>
+      )}
       {finding === 'violation' && (
         <ViolationParts
           partIds={item.partIds}

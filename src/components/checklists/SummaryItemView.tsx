@@ -5,26 +5,23 @@ import type { SummaryItem } from '../../types/views';
 import { formatShortCitation } from '../../utils/contentIds';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { EntryRow } from '../provisions/EntryRow';
+import { EntryList } from '../provisions/EntryList';
 import { getAnswerMark } from './answerMarks';
 
 export function SummaryItemView({ item, links }: { item: SummaryItem; links: ContentLinks }) {
-  const { itemText, partId, note, isRemoved } = item;
-  const entry = partId === undefined ? undefined : links.getEntry(partId);
+  const { statement, partId, partIds, note, isRemoved } = item;
   return (
     <View>
       <View className="flex-row gap-2.5">
         <Icon size={22} {...getAnswerMark(item)} />
         <View className="flex-1 gap-1">
-          <AppText tone={isRemoved ? 'secondary' : 'primary'}>
-            {item.finding === 'violation' ? `Не выполнено: ${itemText}` : itemText}
-          </AppText>
+          <AppText tone={isRemoved ? 'secondary' : 'primary'}>{statement}</AppText>
           {isRemoved && (
             <AppText size="caption" tone="secondary">
               Нет в действующей редакции
             </AppText>
           )}
-          {partId !== undefined && !entry && (
+          {partId !== undefined && !links.getEntry(partId) && (
             <AppText size="caption" tone="secondary">
               {formatShortCitation(partId)}: этой части нет в действующей редакции
             </AppText>
@@ -36,7 +33,12 @@ export function SummaryItemView({ item, links }: { item: SummaryItem; links: Con
           )}
         </View>
       </View>
-      {entry && <EntryRow entry={entry} onOpen={links.openContent} />}
+      {partIds.length > 1 && (
+        <AppText size="caption" tone="secondary" className="pt-2">
+          Статья не выбрана. Возможные:
+        </AppText>
+      )}
+      <EntryList ids={partIds} links={links} />
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { AppButton } from '../common/AppButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
+import { Notice } from '../common/Notice';
 import { SectionTitle } from '../common/Section';
 import { PartFacts } from './PartFacts';
 import { PartLinks } from './PartLinks';
@@ -19,7 +20,7 @@ interface PenaltyCardProps {
 }
 
 export function PenaltyCard({ heading, model, links, isEmphasized }: PenaltyCardProps) {
-  const { part, sanctions, isTrafficOffence, discountPercent, copyPart, openCalculator } = model;
+  const { part, isTrafficOffence, discountPercent, copyPart, openCalculator } = model;
   return (
     <Card isEmphasized={isEmphasized}>
       <View>
@@ -37,9 +38,10 @@ export function PenaltyCard({ heading, model, links, isEmphasized }: PenaltyCard
           {part.title}
         </AppText>
       </View>
-      {sanctions.map((sanction, index) => (
+      {part.sanctions.map((sanction, index) => (
         <SanctionCells key={index} sanction={sanction} />
       ))}
+      {part.exemption && <Notice text={part.exemption} />}
       <PartFacts
         part={part}
         isTrafficOffence={isTrafficOffence}

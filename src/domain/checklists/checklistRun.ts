@@ -19,10 +19,14 @@ export function createRun(id: string, templateId: ChecklistTemplateId, startedAt
   };
 }
 
-export function updateRunAnswer(run: ChecklistRun, item: ChecklistItem, update: AnswerUpdate): ChecklistRun {
+/** Returns the stored answer to `item`, or an empty one. */
+export function getAnswer(run: ChecklistRun, item: ChecklistItem): ChecklistAnswer {
   const emptyAnswer = { itemId: item.id, itemText: item.text, checked: false, note: '' };
-  const answer = run.answers.find(({ itemId }) => itemId === item.id) ?? emptyAnswer;
-  const answers = [...run.answers.filter(({ itemId }) => itemId !== item.id), update(answer)];
+  return run.answers.find(({ itemId }) => itemId === item.id) ?? emptyAnswer;
+}
+
+export function updateRunAnswer(run: ChecklistRun, item: ChecklistItem, update: AnswerUpdate): ChecklistRun {
+  const answers = [...run.answers.filter(({ itemId }) => itemId !== item.id), update(getAnswer(run, item))];
   return {
     ...run,
     answers,
@@ -36,12 +40,17 @@ export function toggleChecked(answer: ChecklistAnswer): ChecklistAnswer {
   return { ...answer, checked: !answer.checked, finding: undefined, partId: undefined };
 }
 
-/** Sets `finding`, or clears the item if it already has it. A violation starts at the item's most common part. */
+/** Sets `finding`, or clears the item if it already has it. The officer picks a violation's part unless it has only one. */
 export function toggleFinding(
   answer: ChecklistAnswer,
   item: ChecklistItem,
   finding: ChecklistFinding,
 ): ChecklistAnswer {
   if (answer.finding === finding) return toggleChecked(answer);
-  return { ...answer, checked: true, finding, partId: finding === 'violation' ? item.partIds[0] : undefined };
+  return {
+    ...answer,
+    checked: true,
+    finding,
+    partId: finding === 'violation' && item.partIds.length === 1 ? item.partIds[0] : undefined,
+  };
 }

@@ -6,14 +6,18 @@ import { formatSanctions } from '../../utils/formatPenalty';
 type GetEntry = (id: string) => ContentEntry | undefined;
 
 function formatViolation(
-  { itemText, partId, note }: SummaryItem,
+  { statement, partIds, note }: SummaryItem,
   index: number,
   getEntry: GetEntry,
 ): string[] {
-  const entry = partId === undefined ? undefined : getEntry(partId);
+  const entries = partIds.flatMap((id) => getEntry(id) ?? []);
   return [
-    `${index + 1}. Не выполнено: ${itemText}`,
-    ...(entry ? [`${entry.citation} — ${entry.title}`, formatSanctions(entry.sanctions ?? [])] : []),
+    `${index + 1}. ${statement}`,
+    ...(entries.length > 1 ? ['Статья не выбрана. Возможные:'] : []),
+    ...entries.flatMap(({ citation, title, sanctions = [] }) => [
+      `${citation} — ${title}`,
+      formatSanctions(sanctions),
+    ]),
     ...(note ? [`Заметка: ${note}`] : []),
     '',
   ];

@@ -1,22 +1,36 @@
 import type { ChecklistItem } from '../../types/practice';
 import type { ChecklistAnswer, ChecklistRun } from '../../types/userData';
 import type { RunSummary, SummaryItem } from '../../types/views';
+import { getAnswer } from './checklistRun';
 
-/** Returns the answers to items that `items` no longer has. */
-export function listRemovedAnswers(run: ChecklistRun, items: ChecklistItem[]): ChecklistAnswer[] {
-  return run.answers.filter(
-    (answer) => (answer.checked || answer.note !== '') && !items.some(({ id }) => id === answer.itemId),
-  );
+/** `item` is undefined when a content update removed it. */
+function createSummaryItem(answer: ChecklistAnswer, item: ChecklistItem | undefined): SummaryItem {
+  const { itemText, finding, partId } = answer;
+  const isRemoved = item === undefined;
+  if (finding !== 'violation') return { ...answer, isRemoved, statement: itemText, partIds: [] };
+
+  const statement = item?.violation ?? `Не выполнено: ${itemText}`;
+  return {
+    ...answer,
+    isRemoved,
+    statement,
+    partIds: partId === undefined ? (item?.partIds ?? []) : [partId],
+  };
+}
+
+/** Returns the answered items that `items` no longer has. */
+export function listRemovedItems(run: ChecklistRun, items: ChecklistItem[]): SummaryItem[] {
+  return run.answers
+    .filter(
+      (answer) => (answer.checked || answer.note !== '') && !items.some(({ id }) => id === answer.itemId),
+    )
+    .map((answer) => createSummaryItem(answer, undefined));
 }
 
 /** Groups every item of the template, in its order, and then the removed items that the run answered. */
 export function summarizeRun(run: ChecklistRun, items: ChecklistItem[]): RunSummary {
-  const currentItems = items.map((item): SummaryItem => {
-    const answer = run.answers.find(({ itemId }) => itemId === item.id);
-    return { itemId: item.id, itemText: item.text, checked: false, note: '', ...answer, isRemoved: false };
-  });
-  const removedItems = listRemovedAnswers(run, items).map((answer) => ({ ...answer, isRemoved: true }));
-  const allItems = [...currentItems, ...removedItems];
+  const currentItems = items.map((item) => createSummaryItem(getAnswer(run, item), item));
+  const allItems = [...currentItems, ...listRemovedItems(run, items)];
 
   return {
     violations: allItems.filter(({ finding }) => finding === 'violation'),

@@ -60,8 +60,8 @@ export function ChecklistRunScreen({ route, navigation }: ScreenProps<'Checklist
             />
           </View>
         ))}
-        {checklist.removedAnswers.map((answer) => (
-          <SummaryItemView key={answer.itemId} item={{ ...answer, isRemoved: true }} links={links} />
+        {checklist.removedItems.map((item) => (
+          <SummaryItemView key={item.itemId} item={item} links={links} />
         ))}
       </ScrollPage>
       <ConfirmDialog

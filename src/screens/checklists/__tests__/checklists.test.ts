@@ -95,9 +95,7 @@ describe('a run', () => {
 
     await pressButton('Нарушение: Проверка 2');
 
-    expect(getVisibleText(screen.getByRole('radio', { checked: true }))).toMatch(
-      /^ст\. 12\.6 КоАП РФ .* 1 500 ₽$/,
-    );
+    expect(getVisibleText(screen.getAllByRole('radio')[0])).toMatch(/^ст\. 12\.6 КоАП РФ .* 1 500 ₽$/);
   });
 
   it('opens the legal basis of an item', async () => {
@@ -266,7 +264,7 @@ describe('«Завершить»', () => {
     await finishIncompleteRun();
 
     expect(listHeadings()).toEqual(['Итог проверки', 'Нарушения: 1', 'В порядке: 1', 'Не проверено: 2']);
-    expect(getVisibleText()).toMatch(/Не выполнено: Проверка 2 12\.8 ч\. 1 .*45 000 ₽/);
+    expect(getVisibleText()).toMatch(/Нарушена проверка 2 12\.8 ч\. 1 .*45 000 ₽/);
   });
 });
 
@@ -288,7 +286,7 @@ describe('past runs', () => {
     await pressButton('Копировать итог');
 
     expect(normalizeSpaces(clipboard.text)).toMatch(
-      /20 февраля 2026, 12:00 .*Проверка 2 ст\. 12\.6 КоАП РФ .*штраф 1 500 ₽ Заметка: Пассажир сзади/,
+      /20 февраля 2026, 12:00 .*Нарушена проверка 2 ст\. 12\.6 КоАП РФ .*штраф 1 500 ₽ Заметка: Пассажир сзади/,
     );
   });
 
