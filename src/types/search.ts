@@ -15,6 +15,8 @@ export interface SearchGroup {
 export interface SearchResult {
   /** In display order. No group is empty. */
   groups: SearchGroup[];
+  /** The part number in the query, when the article that it names has no such part in force. */
+  missingPartLabel?: string;
   /** The query after a typo or the keyboard layout was corrected. */
   correctedQuery?: string;
   /** The input of `findHighlights`. */

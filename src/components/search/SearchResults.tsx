@@ -1,8 +1,11 @@
+import { View } from 'react-native';
+
 import type { SearchGroupKind } from '../../types/search';
 import type { SearchModel } from '../../types/views';
 import { AppText } from '../common/AppText';
 import { ChipBar } from '../common/ChipBar';
 import { EmptyState } from '../common/EmptyState';
+import { Notice } from '../common/Notice';
 import { GroupedEntryList } from '../provisions/GroupedEntryList';
 import { SearchSuggestions } from './SearchSuggestions';
 
@@ -36,6 +39,15 @@ export function SearchResults({ search }: { search: SearchModel }) {
   const groups = result.groups
     .filter(({ kind }) => selectedKind === 'all' || kind === selectedKind)
     .map(({ kind, hits }) => ({ title: GROUP_NAMES[kind].title, items: hits }));
+  const missingPartNotice =
+    result.missingPartLabel === undefined ? undefined : (
+      <View className="pb-2">
+        <Notice
+          tone="warning"
+          text={`Части ${result.missingPartLabel} в действующей редакции статьи нет. Ниже — другие её части.`}
+        />
+      </View>
+    );
 
   return (
     <>
@@ -51,6 +63,7 @@ export function SearchResults({ search }: { search: SearchModel }) {
       )}
       <GroupedEntryList
         groups={groups}
+        header={missingPartNotice}
         links={search.links}
         findHighlights={search.findHighlights}
         resetKey={`${selectedKind}:${search.appliedQuery}`}

@@ -16,8 +16,9 @@ export function filterIds(index: SearchIndex, query: string, candidateIds: strin
   if (query.trim() === '') return { ids: candidateIds, highlightTerms: [] };
 
   const ranking = rankDocuments(index, query, new Set(candidateIds));
-  const { documents, speedMatch } = ranking;
-  if (speedMatch?.type === 'belowThreshold') return { ids: [], highlightTerms: [] };
+  const { speedMatch, citedPart } = ranking;
+  const documents = citedPart?.documents ?? ranking.documents;
+  if (speedMatch && speedMatch.type !== 'part') return { ids: [], highlightTerms: [] };
 
   const matches = documents.filter((hit) => (documents[0]?.isPinned ? hit.isPinned : hit.hasAllWords));
   const hits = matches.filter((hit) => hit.isPinned || hit.score >= matches[0]!.score * MIN_SCORE_SHARE);

@@ -11,11 +11,12 @@ export const MIN_QUERY_LENGTH = 2;
 function createHit(index: SearchIndex, { speedMatch, textSearch }: Ranking, hit: ScoredDocument): SearchHit {
   const { id, pageId } = hit.document;
   // No part applies to this speed, so the row is the article, which shows no penalty.
-  if (speedMatch?.type === 'belowThreshold' && speedMatch.documentIndex === hit.documentIndex) {
-    return {
-      id: pageId,
-      snippet: `Наказывается только превышение более чем на ${speedMatch.thresholdKmh} км/ч`,
-    };
+  if (speedMatch && speedMatch.type !== 'part' && speedMatch.documentIndex === hit.documentIndex) {
+    const snippet =
+      speedMatch.type === 'unknownLimit'
+        ? 'Часть зависит от ограничения. Добавьте его в запрос: «… при 60»'
+        : `Наказывается только превышение более чем на ${speedMatch.thresholdKmh} км/ч`;
+    return { id: pageId, snippet };
   }
   const snippet = hit.isPinned ? undefined : createSnippet(index, textSearch, hit);
   return snippet === undefined ? { id } : { id, snippet };
@@ -34,6 +35,7 @@ export function searchContent(index: SearchIndex, query: string): SearchResult {
       kind,
       hits: hits.map((hit) => createHit(index, ranking, hit)),
     })),
+    missingPartLabel: ranking.citedPart?.documents.length === 0 ? ranking.citedPart.label : undefined,
     correctedQuery: ranking.correctedQuery,
     highlightTerms: listHighlightTerms(index, ranking, allHits),
   };

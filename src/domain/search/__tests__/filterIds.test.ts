@@ -14,6 +14,10 @@ describe('filterIds', () => {
     expect(filter(' ', signIds)).toEqual(signIds);
   });
 
+  it('keeps only the part that a citation names', () => {
+    expect(filter('12.5 ч3.1', partIds)).toEqual(['admin:12.5:3.1']);
+  });
+
   it('returns only candidates', () => {
     expect(filter('кирпич', signIds)).toEqual(['sign:3.1']);
   });

@@ -1,5 +1,6 @@
 export interface SpeedQuery {
-  excessKmh: number;
+  /** Absent when the query has a measured speed but no limit. */
+  excessKmh?: number;
   isRepeated: boolean;
 }
 
@@ -10,7 +11,8 @@ const LIMIT_PATTERN = /(^| )(при|вместо|где|зоне|знак[а-я]
 const RANGE_PATTERN = /\d ?(-|–|до|но не более( чем)?( на)?) ?\d|на \d+ \d/;
 const LOWER_BOUND_PATTERN = /более|больше|свыше|выше \d|от \d/;
 const OTHER_QUANTITY_PATTERN =
-  /габарит|масс[аыеу]|вес[а ]|нагрузк|перегруз|высот|ширин|длин|шум|процент|%|тонн|\d ?(см|т|кг|мин|час|дн|руб)/;
+  /габарит|масс[аыеу]|вес[а ]|нагрузк|перегруз|высот|ширин|длин|шум|процент|%|тонн|\d ?(см|т|кг|мин|час|дн|руб|метр|м( |$)|лет|год)/;
+const MEASURED_SPEED_PATTERN = /(ехала?|гнала?|летела?|несся|шел)( [а-я]+){0,2} \d{2,3}( |$)/;
 const REPEAT_PATTERN = /повтор|второй раз|снова|опять|дважды/;
 
 function getExcessKmh(text: string, [first, second]: number[]): number | undefined {
@@ -40,7 +42,7 @@ export function parseSpeedQuery(text: string): SpeedQuery | undefined {
     /^\d{1,3}$/.test(number),
   );
   const excessKmh = getExcessKmh(text, speeds.map(Number));
-  return excessKmh !== undefined && excessKmh > 0
-    ? { excessKmh, isRepeated: REPEAT_PATTERN.test(text) || /2 ?раз/.test(text) }
-    : undefined;
+  const isRepeated = REPEAT_PATTERN.test(text) || /2 ?раз/.test(text);
+  if (excessKmh !== undefined) return excessKmh > 0 ? { excessKmh, isRepeated } : undefined;
+  return speeds.length === 1 && MEASURED_SPEED_PATTERN.test(text) ? { isRepeated } : undefined;
 }

@@ -15,6 +15,8 @@ export interface Ranking {
   textSearch: TextSearch;
   /** True when the query has the number of a document. */
   isCitation: boolean;
+  /** The part that the query names, with no `documents` when its article has no such part. */
+  citedPart?: { label: string; documents: ScoredDocument[] };
   speedMatch?: SpeedMatch;
   correctedQuery?: string;
 }
@@ -61,6 +63,13 @@ function searchCitation(
     ({ document }) => citation.remainder !== '' || CITING_KINDS.includes(document.kind),
   );
   return { pinned, textSearch: { ...textSearch, documents } };
+}
+
+function findCitedPart({ partLabel, isNote }: CitationQuery, pinned: ScoredDocument[]): Ranking['citedPart'] {
+  const numberedParts = pinned.filter(({ document }) => document.part && document.label);
+  if (partLabel === undefined || isNote || numberedParts.length === 0) return undefined;
+  const documents = numberedParts.filter(({ document }) => document.label?.replace('-', '.') === partLabel);
+  return { label: partLabel, documents };
 }
 
 /** Drops a part that matches only through its article when a better part of that article matches by itself. */
@@ -131,6 +140,7 @@ export function rankDocuments(index: SearchIndex, query: string, candidateIds?: 
     documents,
     textSearch,
     isCitation: citationSearch !== undefined,
+    citedPart: citationSearch && findCitedPart(citation, citationSearch.pinned),
     correctedQuery: reportCorrection(correctedText ?? text),
   };
 }
