@@ -61,7 +61,7 @@ const LINK_KEYS = new Set(
   ),
 );
 const TEXT_KEYS = new Set(
-  'summary meaning zone exceptions notice text hint question explanation rows options label jurisdictionNote discountNote measuresNote'.split(
+  'summary meaning zone exceptions notice text hint question explanation rows options label exemption violation jurisdictionNote discountNote measuresNote'.split(
     ' ',
   ),
 );

@@ -27,7 +27,8 @@ export function useGuide(id: string) {
   const [isSpeedSubmitted, setIsSpeedSubmitted] = useState(false);
   const progress = followGuide(guide, answers);
   useRecordVisit(id);
-  useBackButton(answers.length > 0, () => setAnswers(answers.slice(0, -1)));
+  const undoAnswer = () => setAnswers(answers.slice(0, -1));
+  useBackButton(answers.length > 0, undoAnswer);
 
   function addAnswer(answer: GuideAnswer) {
     haptics.playFeedback('selection');
@@ -63,6 +64,7 @@ export function useGuide(id: string) {
     guide,
     speedForm,
     addAnswer,
+    undoAnswer,
     restartGuide,
     returnToStep: (stepIndex: number) => setAnswers(answers.slice(0, stepIndex)),
     links: useContentLinks(),

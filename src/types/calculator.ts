@@ -21,5 +21,6 @@ export interface CalculationView {
   /** In date order. */
   dates: DateLine[];
   notes: string[];
-  nonPayment: { fine: string; fineBasis: string; otherPenalties: string };
+  /** Absent once the fine can no longer be enforced. */
+  nonPayment?: { fine: string; fineBasis: string; otherPenalties: string };
 }

@@ -37,6 +37,8 @@ export interface Part extends Wording {
   deprivationMonthsMin?: number;
   deprivationMonthsMax?: number;
   arrestDaysMax?: number;
+  /** When a note of the article lifts the liability. */
+  exemption?: string;
   jurisdiction?: Jurisdiction;
   jurisdictionNote?: string;
   limitation: LimitationPeriod[];

@@ -6,7 +6,7 @@ import type {
   SanctionCondition,
   Subject,
 } from '../types/penalties';
-import { formatInteger, NO_BREAK_SPACE, selectPluralForm, YEAR_FORMS } from './formatNumbers';
+import { formatInteger, formatRubles, NO_BREAK_SPACE, selectPluralForm, YEAR_FORMS } from './formatNumbers';
 
 export interface PenaltyText {
   /** «Лишение прав» */
@@ -75,14 +75,17 @@ function describeTerm(name: string, amount: string, compactName = name.toLowerCa
 export function describePenalty(penalty: Penalty): PenaltyText {
   switch (penalty.kind) {
     case 'warning':
-      return { name: 'Без штрафа', amount: 'Предупреждение', compact: 'предупреждение', tone: 'neutral' };
+      return { name: 'Наказание', amount: 'Предупреждение', compact: 'предупреждение', tone: 'neutral' };
     case 'fine':
       return describeFine(formatRange(penalty.minRubles, penalty.maxRubles, '₽'));
     case 'fineMultiple':
-      return describeFine(
-        `${penalty.multiplier}-кратный штраф`,
-        penalty.minRubles ? `не менее ${formatInteger(penalty.minRubles)}${NO_BREAK_SPACE}₽` : undefined,
-      );
+      return {
+        ...describeFine(
+          `в ${penalty.multiplier}-кратном размере`,
+          penalty.minRubles ? `не менее ${formatRubles(penalty.minRubles)}` : undefined,
+        ),
+        compact: `${penalty.multiplier}-кратный штраф`,
+      };
     case 'criminalFine':
       return describeFine(
         formatRange(penalty.minRubles, penalty.maxRubles, '₽'),
@@ -134,8 +137,7 @@ export function formatSubject({ subject, subjectNote }: Sanction): string | unde
 
 function formatPenalty(penalty: Penalty): string {
   const { name, amount, compact, note } = describePenalty(penalty);
-  const isSelfNamed = penalty.kind === 'warning' || penalty.kind === 'fineMultiple';
-  const text = isSelfNamed ? compact : `${name.toLowerCase()} ${amount}`;
+  const text = penalty.kind === 'warning' ? compact : `${name.toLowerCase()} ${amount}`;
   return note ? `${text} (${note})` : text;
 }
 

@@ -61,5 +61,5 @@ export function splitTextSpans(
 
 /** The text on one line, for the subtitle of a row. */
 export function flattenText(text: string): string {
-  return text.replace(/\n(- )?/g, ' ');
+  return text.replace(/\n(- )?/g, ' ').replaceAll(CELL_SEPARATOR, ' — ');
 }

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
+/** Also drops soft hyphens, which are invisible. */
 export function normalizeSpaces(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  return text.replaceAll('\u00AD', '').replace(/\s+/g, ' ').trim();
 }
 
 export function findAncestor(

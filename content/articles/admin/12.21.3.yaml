@@ -36,6 +36,7 @@ parts:
         alternatives:
           - penalties:
               - { kind: fine, minRubles: 5000, maxRubles: 5000 }
+    exemption: От ответственности освобождают, если после въезда в Россию без оплаты пройдено не больше 50 км и плата внесена (прим. 1). Собственника не наказывают за вторую и следующие фиксации камерой в течение суток (прим. 2).
     jurisdiction: other
     jurisdictionNote: Рассматривает Ространснадзор (ст. 23.36).
     limitation: [{ count: 1, unit: years }]
@@ -69,6 +70,7 @@ parts:
         alternatives:
           - penalties:
               - { kind: fine, minRubles: 10000, maxRubles: 10000 }
+    exemption: От ответственности освобождают, если после въезда в Россию без оплаты пройдено не больше 50 км и плата внесена (прим. 1). Собственника не наказывают за вторую и следующие фиксации камерой в течение суток (прим. 2).
     jurisdiction: other
     jurisdictionNote: Рассматривает Ространснадзор (ст. 23.36).
     limitation: [{ count: 1, unit: years }]

@@ -26,6 +26,7 @@ parts:
         alternatives:
           - penalties:
               - { kind: fine, minRubles: 1500, maxRubles: 1500 }
+    exemption: Дело прекращают, если проезд оплачен не позднее 20 дней со дня постановления (прим. 1). Собственника не наказывают за вторую и следующие фиксации камерой в течение суток (прим. 2).
     jurisdiction: other
     jurisdictionNote: Рассматривает Ространснадзор (ст. 23.36).
     limitation: [{ count: 60, unit: days }]
@@ -49,6 +50,7 @@ parts:
         alternatives:
           - penalties:
               - { kind: fine, minRubles: 5000, maxRubles: 5000 }
+    exemption: Дело прекращают, если проезд оплачен не позднее 20 дней со дня постановления (прим. 1). Собственника не наказывают за вторую и следующие фиксации камерой в течение суток (прим. 2).
     jurisdiction: other
     jurisdictionNote: Рассматривает Ространснадзор (ст. 23.36).
     limitation: [{ count: 60, unit: days }]

@@ -27,6 +27,7 @@ parts:
         alternatives:
           - penalties:
               - { kind: fine, minRubles: 500, maxRubles: 500 }
+    exemption: Повторно в течение 24 часов с первого выявления не наказывают (примечание).
     jurisdiction: police
     jurisdictionNote: Дела о тракторах и самоходных машинах рассматривает и гостехнадзор (ст. 23.35).
     limitation: [{ count: 60, unit: days }]
@@ -59,6 +60,7 @@ parts:
         alternatives:
           - penalties:
               - { kind: fine, minRubles: 800, maxRubles: 800 }
+    exemption: Повторно в течение 24 часов с первого выявления не наказывают (примечание).
     jurisdiction: police
     jurisdictionNote: Дела о тракторах и самоходных машинах рассматривает и гостехнадзор (ст. 23.35).
     limitation: [{ count: 60, unit: days }]
@@ -83,6 +85,7 @@ parts:
         alternatives:
           - penalties:
               - { kind: fine, minRubles: 3000, maxRubles: 5000 }
+    exemption: Повторно в течение 24 часов с первого выявления не наказывают (примечание).
     jurisdiction: police
     jurisdictionNote: Дела о тракторах и самоходных машинах рассматривает и гостехнадзор (ст. 23.35).
     limitation: [{ count: 60, unit: days }]

@@ -145,6 +145,7 @@ parts:
         alternatives:
           - penalties:
               - { kind: fine, minRubles: 2000, maxRubles: 2000 }
+    exemption: Повторно в течение 24 часов с первого выявления не наказывают (примечание).
     jurisdiction: police
     limitation: [{ count: 60, unit: days }]
     discountExcluded: false

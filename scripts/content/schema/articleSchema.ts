@@ -69,6 +69,7 @@ const partSchema = z
     summary: text,
     searchTerms,
     sanctions: z.array(sanctionSchema).default([]),
+    exemption: text.optional(),
     jurisdiction: z.enum(['court', 'police', 'both', 'other']).optional(),
     jurisdictionNote: text.optional(),
     limitation: z.array(limitationSchema).default([]),

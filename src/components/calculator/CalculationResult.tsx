@@ -36,14 +36,21 @@ export function CalculationResult({
           <LinkedText key={note} text={note} size="label" links={links} contextId={NON_PAYMENT_PART_ID} />
         ))}
       </Notice>
-      <Card>
-        <SectionTitle title="Если не оплатить" />
-        <PenaltyCell name="Новый штраф" amount={nonPayment.fine} note={nonPayment.fineBasis} tone="danger" />
-        <AppText size="label" tone="secondary">
-          {nonPayment.otherPenalties}
-        </AppText>
-        <CitationLinks ids={[NON_PAYMENT_PART_ID]} links={links} />
-      </Card>
+      {nonPayment && (
+        <Card>
+          <SectionTitle title="Если не оплатить" />
+          <PenaltyCell
+            name="Новый штраф"
+            amount={nonPayment.fine}
+            note={nonPayment.fineBasis}
+            tone="danger"
+          />
+          <AppText size="label" tone="secondary">
+            {nonPayment.otherPenalties}
+          </AppText>
+          <CitationLinks ids={[NON_PAYMENT_PART_ID]} links={links} />
+        </Card>
+      )}
     </>
   );
 }

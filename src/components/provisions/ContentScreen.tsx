@@ -30,7 +30,7 @@ export function ContentScreen({ title, page, isFooterHidden, children }: Content
     />
   );
   const sourceButton = (
-    <AppButton icon="open-in-new" label="Официальный источник" onPress={page.openSource} />
+    <AppButton isSingleLine icon="open-in-new" label="Официальный источник" onPress={page.openSource} />
   );
 
   return (

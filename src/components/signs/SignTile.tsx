@@ -3,6 +3,7 @@ import { Pressable, View } from 'react-native';
 import { useIsNarrow } from '../../styles/useTextWidth';
 import type { ContentLinks, TextRange } from '../../types/catalog';
 import type { Sign } from '../../types/provisions';
+import { addSoftHyphens } from '../../utils/addSoftHyphens';
 import { LinkedText } from '../provisions/LinkedText';
 import { PlateImage } from '../provisions/PlateImage';
 
@@ -29,7 +30,7 @@ export function SignTile({ sign: { id, number, name }, links, findHighlights }: 
       <View className={`pb-1 ${isNarrow ? '' : 'px-1'}`}>
         <LinkedText text={number} highlights={findHighlights?.(number)} size="label" weight="heavy" />
         <LinkedText
-          text={name}
+          text={findHighlights ? name : addSoftHyphens(name)}
           highlights={findHighlights?.(name)}
           size="footnote"
           tone="secondary"

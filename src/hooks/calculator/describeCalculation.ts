@@ -27,6 +27,10 @@ function formatDaysLeft(daysLeft: number): string {
 
 function describePayment({ input, result, state }: Calculation): TotalLine | undefined {
   const amount = formatRubles(input.amountRubles);
+  if (state.kind === 'overdue' && state.isEnforcementExpired) {
+    const detail = `Просрочен с ${formatLongDate(state.sinceDate)}. Взыскать его можно было до ${formatLongDate(result.enforcementEndDate)}`;
+    return { tone: 'fine', label: 'Срок исполнения истёк', amount, detail };
+  }
   if (state.kind === 'overdue') {
     return {
       tone: 'danger',
@@ -109,7 +113,7 @@ function listNotes({ input, result, state }: Calculation): string[] {
       'Если копия пришла заказным письмом после срока скидки, его восстановят по ходатайству (ч. 1.3 ст. 32.2 КоАП).',
     state.kind === 'overdue' &&
       state.isEnforcementExpired &&
-      `Срок давности исполнения истёк ${formatLongDate(result.enforcementEndDate)}, если он не прерывался и не приостанавливался (ст. 31.9 КоАП).`,
+      'Срок исполнения длиннее, если он прерывался или приостанавливался (ст. 31.9 КоАП).',
     result.isOutsideCalendar &&
       'Для этих дат нет производственного календаря: учтены субботы, воскресенья и праздники, а переносы выходных неизвестны.',
     'Даты верны, если постановление не обжаловано и нет отсрочки или рассрочки.',
@@ -126,7 +130,8 @@ function describeOtherPenalties({ result, params }: Calculation): string {
 /** Calculates the fine and words the result for the screen and the clipboard. */
 export function describeCalculation(input: FineInput, params: RulesetParams, today: string): CalculationView {
   const result = calculateFine(input, params);
-  const calculation = { input, result, params, state: getPaymentState(result, today) };
+  const state = getPaymentState(result, today);
+  const calculation = { input, result, params, state };
   const isMinimumFine = result.nonPaymentFineRubles > input.amountRubles * params.nonPaymentMultiplier;
 
   return {
@@ -135,10 +140,13 @@ export function describeCalculation(input: FineInput, params: RulesetParams, tod
     ),
     dates: listDateLines(calculation),
     notes: listNotes(calculation),
-    nonPayment: {
-      fine: formatRubles(result.nonPaymentFineRubles),
-      fineBasis: isMinimumFine ? 'минимальный размер' : `${params.nonPaymentMultiplier}-кратный размер`,
-      otherPenalties: describeOtherPenalties(calculation),
-    },
+    nonPayment:
+      state.kind === 'overdue' && state.isEnforcementExpired
+        ? undefined
+        : {
+            fine: formatRubles(result.nonPaymentFineRubles),
+            fineBasis: isMinimumFine ? 'минимальный размер' : `${params.nonPaymentMultiplier}-кратный размер`,
+            otherPenalties: describeOtherPenalties(calculation),
+          },
   };
 }

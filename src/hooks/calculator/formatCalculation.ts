@@ -11,13 +11,16 @@ export function formatCalculation(
   view: CalculationView,
   limitation: DateLine[],
 ): string {
+  const { nonPayment } = view;
   return [
     ...inputLines,
     '',
     ...view.totals.map(({ label, amount, detail }) => [label, amount, detail].filter(Boolean).join(' — ')),
     ...view.dates.map(formatDateLine),
     ...limitation.map((line) => `Срок давности. ${formatDateLine(line)}`),
-    `Если не оплатить (ч. 1 ст. 20.25 КоАП РФ): штраф ${view.nonPayment.fine} ${view.nonPayment.otherPenalties}`,
+    ...(nonPayment
+      ? [`Если не оплатить (ч. 1 ст. 20.25 КоАП РФ): штраф ${nonPayment.fine} ${nonPayment.otherPenalties}`]
+      : []),
     '',
     ...view.notes,
   ].join('\n');

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useCatalog } from '../../contexts/CatalogContext';
 import { useDatePicker } from '../../contexts/DatePickerContext';
 import { getApplicableCircumstances } from '../../domain/fines/getApplicableCircumstances';
+import { narrowPart } from '../../domain/fines/narrowPart';
 import { parseAmount } from '../../domain/fines/parseAmount';
 import { getLowestFine, isFineCameraOnly } from '../../domain/fines/sanctions';
 import type { StackParamList } from '../../types/navigation';
@@ -12,7 +13,7 @@ import { useContentLinks } from '../useContentLinks';
 import { useCopyText } from '../useCopyText';
 import { useToday } from '../useToday';
 import { describeCalculation } from './describeCalculation';
-import { describeLimitation } from './describeLimitation';
+import { describeLateDecision, describeLimitation } from './describeLimitation';
 import { AMOUNT_ERROR_MESSAGES } from './fieldMessages';
 import { formatCalculation } from './formatCalculation';
 import { useCalculatorDates } from './useCalculatorDates';
@@ -20,6 +21,7 @@ import { usePartPicker } from './usePartPicker';
 
 export function useCalculator(params: StackParamList['Calculator']) {
   const catalog = useCatalog();
+  const { rulesetParams } = catalog.content.meta;
   const links = useContentLinks();
   const copyText = useCopyText();
   const today = useToday();
@@ -32,7 +34,8 @@ export function useCalculator(params: StackParamList['Calculator']) {
   const [partId, setPartId] = useState(params?.partId);
   /** Undefined until the user types: the field then holds the part's lowest fine. */
   const [typedAmount, setTypedAmount] = useState<string>();
-  const [isCameraRecorded, setIsCameraRecorded] = useState(params?.isCameraRecorded ?? false);
+  /** Undefined until the user sets the switch: it then follows the part. */
+  const [chosenIsCameraRecorded, setIsCameraRecorded] = useState<boolean>();
   const [isForeignVehicle, setIsForeignVehicle] = useState(false);
   const dateFields = useCalculatorDates(today);
   const { dates } = dateFields;
@@ -40,6 +43,9 @@ export function useCalculator(params: StackParamList['Calculator']) {
   const { article, part } = (partId && catalog.getPart(partId)) || {};
   const partEntry = part && links.getEntry(part.id);
   const circumstances = getApplicableCircumstances(article);
+  const isCameraImplied =
+    params && partId === params.partId ? params.isCameraRecorded : isFineCameraOnly(part?.sanctions ?? []);
+  const isCameraRecorded = circumstances.camera && (chosenIsCameraRecorded ?? isCameraImplied);
   const amountText = typedAmount ?? (partId && formatLowestFine(partId));
   const amount = amountText === undefined ? undefined : parseAmount(amountText);
 
@@ -48,19 +54,20 @@ export function useCalculator(params: StackParamList['Calculator']) {
       ...dates,
       amountRubles: amount.rubles,
       isDiscountExcluded: part?.discountExcluded,
-      isCameraRecorded: circumstances.camera && isCameraRecorded,
+      isCameraRecorded,
       isForeignVehicle: circumstances.foreignVehicle && isForeignVehicle,
     };
-  const view = input ? describeCalculation(input, catalog.content.meta.rulesetParams, today) : undefined;
+  const view = input ? describeCalculation(input, rulesetParams, today) : undefined;
   const limitation =
     part && dates.offenceDate && !dateFields.errors.offenceDate
-      ? describeLimitation(dates.offenceDate, part.limitation)
+      ? describeLimitation(
+          dates.offenceDate,
+          narrowPart(part, isCameraRecorded ? 'camera' : undefined, rulesetParams).limitation,
+        )
       : [];
-
-  function selectPart(id: string) {
-    setPartId(id);
-    if (isFineCameraOnly(catalog.getPart(id)?.part.sanctions ?? [])) setIsCameraRecorded(true);
-  }
+  const warnings = [describeLateDecision(dates.decisionDate, limitation), part?.exemption].filter(
+    (warning) => warning !== undefined,
+  );
 
   function copyResult() {
     if (!input || !view) return;
@@ -68,7 +75,7 @@ export function useCalculator(params: StackParamList['Calculator']) {
       `Штраф ${formatRubles(input.amountRubles)}${partEntry ? ` по ${partEntry.citation}` : ''}`,
       `Постановление от ${formatNumericDate(dates.decisionDate)}, копия получена ${formatNumericDate(dates.receiptDate)}`,
     ];
-    copyText(formatCalculation(inputLines, view, limitation));
+    copyText(formatCalculation([...inputLines, ...warnings], view, limitation));
   }
 
   return {
@@ -79,7 +86,7 @@ export function useCalculator(params: StackParamList['Calculator']) {
     },
     part,
     partEntry,
-    partPicker: usePartPicker(selectPart),
+    partPicker: usePartPicker(setPartId),
     clearPart: () => setPartId(undefined),
     dateFields,
     DatePicker: useDatePicker(),
@@ -90,6 +97,7 @@ export function useCalculator(params: StackParamList['Calculator']) {
     },
     view,
     limitation,
+    warnings,
     today,
     links,
     copyResult,

@@ -68,6 +68,11 @@ export function CalculatorScreen({ route, navigation }: ScreenProps<'Calculator'
             <SwitchRow label="ТС с иностранными номерами" {...form.foreignVehicleSwitch} />
           )}
         </View>
+        {form.warnings.map((warning) => (
+          <Notice key={warning} tone="warning">
+            <LinkedText text={warning} size="label" links={links} />
+          </Notice>
+        ))}
         {view ? (
           <CalculationResult view={view} today={today} links={links} />
         ) : (

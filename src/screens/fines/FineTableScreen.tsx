@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { NoMatchState } from '../../components/common/EmptyState';
+import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { SearchField } from '../../components/common/SearchField';
 import { TextButton } from '../../components/common/TextButton';
@@ -9,6 +10,7 @@ import { VirtualList } from '../../components/common/VirtualList';
 import { FineCard } from '../../components/fines/FineCard';
 import { FineFilterSheet } from '../../components/fines/FineFilterSheet';
 import { FineSortBar } from '../../components/fines/FineSortBar';
+import { LinkedText } from '../../components/provisions/LinkedText';
 import { useFineTable } from '../../hooks/useFineTable';
 
 export function FineTableScreen() {
@@ -28,6 +30,17 @@ export function FineTableScreen() {
           onPress={() => table.setIsFilterOpen(true)}
         />
       </View>
+      {filter.subject === 'legalEntity' && (
+        <View className="pb-2">
+          <Notice>
+            <LinkedText
+              text="Здесь части с отдельным штрафом для юрлиц. За нарушения с камер компания отвечает и по другим частям — как собственник ТС (ст. 2.6.1 КоАП)."
+              size="label"
+              links={links}
+            />
+          </Notice>
+        </View>
+      )}
     </>
   );
 

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { AppButton } from '../../components/common/AppButton';
+import { IconButton } from '../../components/common/IconButton';
 import { Screen } from '../../components/common/Screen';
 import { ScrollPage } from '../../components/common/ScrollPage';
 import { Section } from '../../components/common/Section';
@@ -16,6 +17,7 @@ export function GuideScreen({ route, navigation }: ScreenProps<'Guide'>) {
     route.params.id,
   );
   const linkContext = { links, contextId: guide.id };
+  const hasAnswers = answeredSteps.length > 0;
   const footers = {
     choice: undefined,
     speed: <AppButton label="Далее" onPress={speedForm.submit} />,
@@ -25,7 +27,12 @@ export function GuideScreen({ route, navigation }: ScreenProps<'Guide'>) {
   };
 
   return (
-    <Screen title={guide.shortTitle} onBack={navigation.goBack} footer={footers[currentNode.type]}>
+    <Screen
+      title={guide.shortTitle}
+      onBack={hasAnswers ? actions.undoAnswer : navigation.goBack}
+      actions={hasAnswers && <IconButton icon="close" label="Закрыть" onPress={navigation.goBack} />}
+      footer={footers[currentNode.type]}
+    >
       <ScrollPage key={currentNodeId}>
         {currentNode.type === 'result' ? (
           <GuideResult
@@ -43,7 +50,7 @@ export function GuideScreen({ route, navigation }: ScreenProps<'Guide'>) {
             {...linkContext}
           />
         )}
-        {answeredSteps.length > 0 && (
+        {hasAnswers && (
           <Section title="Ваши ответы">
             <View className="gap-2">
               {answeredSteps.map((step, index) => (

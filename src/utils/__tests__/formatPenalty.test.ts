@@ -28,7 +28,7 @@ describe('formatSanctions', () => {
     ],
     [
       'admin:20.25:1',
-      'Наказание: 2-кратный штраф (не менее 1 000 ₽) или арест до 15 суток или обязательные работы до 50 ч',
+      'Наказание: штраф в 2-кратном размере (не менее 1 000 ₽) или арест до 15 суток или обязательные работы до 50 ч',
     ],
   ])('keeps the alternatives and conditions of %s', (partId, expected) => {
     expect(normalizeSpaces(formatSanctions(getPart(partId).sanctions))).toBe(expected);

@@ -285,3 +285,42 @@ it('copies the inputs and the result', async () => {
   expect(text).toContain('Оплатить до: 12 мая 2026');
   expect(text).toContain('штраф 10 000 ₽');
 });
+
+it('turns the camera switch off again when the part that implied it is replaced', async () => {
+  await calculateFromArticle('12.9', '7');
+
+  await pickPart('12.7 ч1', 'admin:12.7:1');
+
+  expect(screen.getByRole('switch', { name: 'Зафиксировано камерой' })).not.toBeChecked();
+});
+
+it('warns of a decision issued after the limitation period', async () => {
+  await enterFine('2026-04-02');
+  await pickPart('12.9 ч2', 'admin:12.9:2');
+
+  await pickDate('Дата нарушения', '2026-02-01');
+
+  expect(getVisibleText()).toContain('Постановление вынесено после срока давности: он истёк 1 апреля 2026');
+});
+
+it('accepts a decision issued on the last day of the limitation period', async () => {
+  await enterFine('2026-04-01');
+  await pickPart('12.9 ч2', 'admin:12.9:2');
+
+  await pickDate('Дата нарушения', '2026-02-01');
+
+  expect(getVisibleText()).not.toContain('после срока давности');
+});
+
+it('threatens no new penalty for a fine that can no longer be enforced', async () => {
+  await enterFine('2023-03-01', { now: '2027-01-10T12:00' });
+
+  expect(getVisibleText()).toContain('Срок исполнения истёк');
+  expect(getVisibleText()).not.toContain('Если не оплатить');
+});
+
+it('shows the note that lifts the liability of the chosen part', async () => {
+  await calculateFromArticle('12.21.1', '1');
+
+  expect(getVisibleText()).toContain(normalizeSpaces(getPart('admin:12.21.1:1').exemption!));
+});

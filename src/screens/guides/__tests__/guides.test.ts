@@ -117,3 +117,20 @@ it('returns to the previous question on the Android back button', async () => {
 
   expect(screen.getByLabelText('Измерено, км/ч')).toHaveDisplayValue('107');
 });
+
+it('gives a repeated camera case to the police, with no criminal escalation', async () => {
+  await openSpeedingGuide('60', '135');
+  await answerByCamera();
+  await pressFirstButton(/^Да/);
+
+  expect(getVisibleText()).toContain('Рассматривает ГИБДД Давность 60 дней Скидка');
+  expect(screen.queryByRole('button', { name: /^Повторно: УК/ })).toBeNull();
+});
+
+it('returns to the previous question with the back arrow', async () => {
+  await openSpeedingGuide('60', '107');
+
+  await pressButton('Назад');
+
+  expect(screen.getByLabelText('Измерено, км/ч')).toHaveDisplayValue('107');
+});
