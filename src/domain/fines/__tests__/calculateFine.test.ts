@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { BUNDLED_PARAMS, SPEC_PARAMS } from '../../../../test/factories/content';
 import { checkProperty, isoDateArbitrary } from '../../../../test/support/checkProperty';
