@@ -40,7 +40,7 @@ export function RowCard({
         )}
         {children}
       </View>
-      <Icon name={trailingIcon} size={22} color="secondary" />
+      {!isLargeText && <Icon name={trailingIcon} size={22} color="secondary" />}
     </Pressable>
   );
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../../styles/useTextWidth';
 import type { QuizAttempt } from '../../types/userData';
 import { formatDuration, formatPercent } from '../../utils/formatNumbers';
 import { AppText } from '../common/AppText';
@@ -9,10 +10,11 @@ import { ATTEMPT_STATES, formatAttemptTitle, formatScore } from './attemptText';
 import { ProgressRing } from './ProgressRing';
 
 export function ScoreSummary({ attempt }: { attempt: QuizAttempt }) {
+  const isLargeText = useIsLargeText();
   const percent = (100 * attempt.correct) / attempt.total;
   return (
     <View className="gap-4 pb-3">
-      <View className="flex-row flex-wrap items-center gap-4 rounded-card bg-surface p-4">
+      <View className={`gap-4 rounded-card bg-surface p-4 ${isLargeText ? '' : 'flex-row items-center'}`}>
         <ProgressRing
           kind="score"
           percent={percent}
@@ -20,7 +22,7 @@ export function ScoreSummary({ attempt }: { attempt: QuizAttempt }) {
           text={formatPercent(percent)}
           label={formatPercent(percent)}
         />
-        <View className="min-w-[120px] shrink grow basis-[120px] gap-0.5">
+        <View className="shrink gap-0.5">
           <AppText size="display" weight="heavy">
             {formatScore(attempt)}
           </AppText>

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useRef } from 'react';
+import { View, type ScrollView } from 'react-native';
 
 import { AppButton } from '../../components/common/AppButton';
 import { ConfirmDialog } from '../../components/common/ConfirmDialog';
@@ -17,6 +18,8 @@ const WARNING_SECONDS = 5;
 function StartedQuiz({ session }: { session: QuizSession }) {
   const { question, optionOrder, answer, attempt, questionNumber, timer, links, ...quiz } =
     useQuizRun(session);
+  const scrollRef = useRef<ScrollView>(null);
+  const revealExplanation = () => answer && scrollRef.current?.scrollToEnd();
   const timerRing = timer && (
     <View className="pr-3">
       <ProgressRing
@@ -39,7 +42,7 @@ function StartedQuiz({ session }: { session: QuizSession }) {
       <View className="px-4 pb-3">
         <ProgressBar label="Отвечено вопросов" value={attempt.answers.length} total={attempt.total} />
       </View>
-      <ScrollPage key={question.id}>
+      <ScrollPage key={question.id} ref={scrollRef} onContentSizeChange={revealExplanation}>
         <QuestionView
           question={question}
           optionOrder={optionOrder}
