@@ -23,3 +23,12 @@ body .text-display {
   font-size: calc(28 / 16 * min(1rem, 16px * 1.3));
   line-height: 1.21;
 }
+
+/*
+ * A covered screen keeps its layout on a phone. The browser build gives it "display: none", where FlashList measures
+ * every row as 0 points tall and so renders them all.
+ */
+#root div[style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
