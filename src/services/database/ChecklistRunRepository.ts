@@ -25,7 +25,8 @@ export class ChecklistRunRepository {
 
   /** Newest first. */
   listRuns(): Promise<ChecklistRunSummary[]> {
-    return this.selectRows(`SELECT ${SUMMARY_COLUMNS} FROM checklist_runs ORDER BY rowid DESC`, []);
+    const sql = `SELECT ${SUMMARY_COLUMNS} FROM checklist_runs INDEXED BY checklist_run_summaries ORDER BY rowid DESC`;
+    return this.selectRows(sql, []);
   }
 
   async getRun(id: string): Promise<ChecklistRun> {

@@ -10,16 +10,22 @@ type StatisticsRow = Omit<QuestionStatistics, 'isLastCorrect'> & { isLastCorrect
 const SUMMARY_COLUMNS = `id, category, timed, total, correct, duration_sec AS durationSec, started_at AS startedAt,
   finished_at AS finishedAt, state`;
 
-// With a single max() in the query, SQLite takes the bare column isLastCorrect from the row of that maximum.
+// Equal answers are counted first, so that JSON is parsed once per distinct answer and not once per row.
+// With a single max() in the outer query, SQLite takes the bare column isLastCorrect from the row of that maximum.
 const STATISTICS_QUERY = `
-  SELECT answer.value ->> 'questionId' AS questionId,
-         count(*) AS answerCount,
-         total(answer.value ->> 'correct') AS correctCount,
-         answer.value ->> 'correct' AS isLastCorrect,
-         max(attempt.rowid)
-  FROM quiz_attempts AS attempt,
-       json_each(iif(json_valid(attempt.answers), attempt.answers, '[]')) AS answer
-  WHERE answer.type = 'object'
+  WITH distinct_answers AS (
+    SELECT answer.value AS json, count(*) AS row_count, max(attempt.rowid) AS last_rowid
+    FROM quiz_attempts AS attempt,
+         json_each(iif(json_valid(attempt.answers), attempt.answers, '[]')) AS answer
+    WHERE answer.type = 'object'
+    GROUP BY answer.value
+  )
+  SELECT json ->> 'questionId' AS questionId,
+         sum(row_count) AS answerCount,
+         total(row_count * (json ->> 'correct')) AS correctCount,
+         json ->> 'correct' AS isLastCorrect,
+         max(last_rowid)
+  FROM distinct_answers
   GROUP BY questionId`;
 
 const answerSchema = z.object({ questionId: z.string(), chosen: z.int().nullable(), correct: z.boolean() });
@@ -33,7 +39,7 @@ export class QuizAttemptRepository {
 
   /** Newest first. */
   async listAttempts(): Promise<QuizAttemptSummary[]> {
-    const sql = `SELECT ${SUMMARY_COLUMNS} FROM quiz_attempts ORDER BY rowid DESC`;
+    const sql = `SELECT ${SUMMARY_COLUMNS} FROM quiz_attempts INDEXED BY quiz_attempt_summaries ORDER BY rowid DESC`;
     return (await this.database.getAllAsync<SummaryRow>(sql, [])).map(convertSummaryRow);
   }
 

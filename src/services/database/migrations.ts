@@ -34,6 +34,11 @@ export const MIGRATIONS = [
     state TEXT NOT NULL,
     answers TEXT NOT NULL
   );`,
+  // Covering indexes, so that a history list does not read the answers, which are most of the file.
+  `CREATE INDEX checklist_run_summaries
+    ON checklist_runs (state, id, template_id, started_at, finished_at, checked_count, violation_count);
+  CREATE INDEX quiz_attempt_summaries
+    ON quiz_attempts (state, id, category, timed, total, correct, duration_sec, started_at, finished_at);`,
 ];
 
 export class NewerSchemaError extends Error {
