@@ -16,10 +16,10 @@ export function useHome() {
   const { navigate } = useAppNavigation();
   const { favorites } = useFavorites();
   const { unavailableMessage } = useStorage();
-  const search = useSearch();
+  const { query, search } = useSearch();
   const contentAgeDays = countDaysBetween(meta.publishedAt, useToday());
 
-  const isSearching = search.query !== '';
+  const isSearching = query !== '';
   useBackButton(isSearching, () => search.changeQuery(''));
 
   const favoriteCount = favorites.status === 'ready' ? favorites.value.length : 0;
@@ -33,6 +33,7 @@ export function useHome() {
   });
 
   return {
+    query,
     search,
     isSearching,
     publishedAt: meta.publishedAt,

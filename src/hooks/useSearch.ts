@@ -8,7 +8,8 @@ import type { SearchModel } from '../types/views';
 import { useContentLinks } from './useContentLinks';
 import { useSearchIndex } from './useSearchIndex';
 
-export function useSearch(): SearchModel {
+/** `search` does not change with `query` itself, so a keystroke renders the results once, after the field. */
+export function useSearch(): { query: string; search: SearchModel } {
   const getIndex = useSearchIndex();
   const links = useContentLinks();
   const { listRecentIds } = useRecents();
@@ -33,9 +34,8 @@ export function useSearch(): SearchModel {
     setSelectedKind('all');
   }, []);
 
-  return useMemo(
-    () => ({
-      query,
+  const search = useMemo(
+    (): SearchModel => ({
       appliedQuery,
       result,
       selectedKind,
@@ -45,6 +45,7 @@ export function useSearch(): SearchModel {
       selectKind: setSelectedKind,
       findHighlights: (text) => findHighlights(text, result?.highlightTerms ?? []),
     }),
-    [appliedQuery, changeQuery, links, query, recentIds, result, selectedKind],
+    [appliedQuery, changeQuery, links, recentIds, result, selectedKind],
   );
+  return { query, search };
 }

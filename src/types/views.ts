@@ -21,8 +21,7 @@ export interface HomeTile {
 }
 
 export interface SearchModel {
-  query: string;
-  /** The query that `result` answers; it lags behind `query` while the user types. */
+  /** The query that `result` answers; it lags behind the field while the user types. */
   appliedQuery: string;
   /** Undefined while the query is too short. */
   result?: SearchResult;

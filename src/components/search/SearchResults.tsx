@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { SearchGroupKind } from '../../types/search';
@@ -19,7 +20,7 @@ const GROUP_NAMES: Record<SearchGroupKind, { title: string; chip: string }> = {
   topic: { title: 'Темы и ситуации', chip: 'Темы' },
 };
 
-export function SearchResults({ search }: { search: SearchModel }) {
+export const SearchResults = memo(function SearchResults({ search }: { search: SearchModel }) {
   const { result, selectedKind } = search;
   if (!result) return <SearchSuggestions search={search} />;
   if (result.groups.length === 0) {
@@ -70,4 +71,4 @@ export function SearchResults({ search }: { search: SearchModel }) {
       />
     </>
   );
-}
+});

@@ -12,13 +12,22 @@ import { SEARCH_PLACEHOLDER, SearchResults } from '../../components/search/Searc
 import { useHome } from '../../hooks/useHome';
 
 export function HomeScreen() {
-  const { search, isSearching, publishedAt, staleAgeDays, unavailableMessage, guides, tiles, openSources } =
-    useHome();
+  const {
+    query,
+    search,
+    isSearching,
+    publishedAt,
+    staleAgeDays,
+    unavailableMessage,
+    guides,
+    tiles,
+    openSources,
+  } = useHome();
 
   return (
     <Screen>
       {isSearching ? <View className="h-2" /> : <HomeHeader publishedAt={publishedAt} />}
-      <SearchField value={search.query} placeholder={SEARCH_PLACEHOLDER} onChangeText={search.changeQuery} />
+      <SearchField value={query} placeholder={SEARCH_PLACEHOLDER} onChangeText={search.changeQuery} />
       {isSearching ? (
         <SearchResults search={search} />
       ) : (

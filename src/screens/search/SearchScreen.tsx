@@ -6,13 +6,13 @@ import { SEARCH_PLACEHOLDER, SearchResults } from '../../components/search/Searc
 import { useSearch } from '../../hooks/useSearch';
 
 export function SearchScreen() {
-  const search = useSearch();
+  const { query, search } = useSearch();
   return (
     <Screen>
       <View className="pt-2">
         <SearchField
           autoFocus
-          value={search.query}
+          value={query}
           placeholder={SEARCH_PLACEHOLDER}
           onChangeText={search.changeQuery}
         />
