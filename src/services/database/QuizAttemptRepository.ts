@@ -35,6 +35,8 @@ function convertSummaryRow(row: SummaryRow): QuizAttemptSummary {
 }
 
 export class QuizAttemptRepository {
+  private cachedStatistics?: { changeCount?: number; rows: StatisticsRow[] };
+
   constructor(private readonly database: Database) {}
 
   /** Newest first. */
@@ -52,9 +54,14 @@ export class QuizAttemptRepository {
     return { ...convertSummaryRow(row), ...parseStoredAnswers(row.answers, answerSchema) };
   }
 
+  /** The query reads every stored answer, so its result is reused until the next write to the database. */
   async listQuestionStatistics(): Promise<QuestionStatistics[]> {
-    const rows = await this.database.getAllAsync<StatisticsRow>(STATISTICS_QUERY, []);
-    return rows.map(({ questionId, answerCount, correctCount, isLastCorrect }) => ({
+    const [row] = await this.database.getAllAsync<{ count: number }>('SELECT total_changes() AS count', []);
+    if (!this.cachedStatistics || this.cachedStatistics.changeCount !== row?.count) {
+      const rows = await this.database.getAllAsync<StatisticsRow>(STATISTICS_QUERY, []);
+      this.cachedStatistics = { changeCount: row?.count, rows };
+    }
+    return this.cachedStatistics.rows.map(({ questionId, answerCount, correctCount, isLastCorrect }) => ({
       questionId,
       answerCount,
       correctCount,

@@ -60,3 +60,18 @@ it('counts the answers to a question over all attempts and takes the last one fr
     { questionId: 'question-2', answerCount: 3, correctCount: 1, isLastCorrect: true },
   ]);
 });
+
+it('recounts the question statistics after a save, a deletion and clearing all rows', async () => {
+  const { quizAttempts, deleteAllRows } = await openEmptyUserData();
+  const answers = [createQuizAnswer(createQuestion(1), true)];
+  const listAnswerCounts = async () =>
+    (await quizAttempts.listQuestionStatistics()).map(({ answerCount }) => answerCount);
+  expect(await listAnswerCounts()).toEqual([]);
+
+  for (const id of ['first', 'second']) await quizAttempts.saveAttempt(createStoredAttempt({ id, answers }));
+  expect(await listAnswerCounts()).toEqual([2]);
+  await quizAttempts.deleteAttempt('first');
+  expect(await listAnswerCounts()).toEqual([1]);
+  await deleteAllRows();
+  expect(await listAnswerCounts()).toEqual([]);
+});
