@@ -12,11 +12,13 @@ import { seedUserData } from './seedUserData';
 import { simulateFontScale } from './simulateFontScale';
 import { stubBackButton } from './stubBackButton';
 
+/* eslint-disable @typescript-eslint/no-require-imports -- a static import is bundled in both branches */
 // The export inlines the variable and drops the other branch, so the empty build bundles no content file.
 const content: Content =
   process.env.EXPO_PUBLIC_PREVIEW_CONTENT === 'empty'
     ? require('./emptyContent').emptyContent
     : require('../src/data/bundledContent').bundledContent;
+/* eslint-enable @typescript-eslint/no-require-imports */
 
 const options = new URLSearchParams(window.location.search);
 simulateFontScale(Number(options.get('fontScale') ?? 1));
