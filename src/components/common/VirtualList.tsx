@@ -2,8 +2,10 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useEffect, useRef } from 'react';
 
 import { GUTTER } from '../../styles/tokens';
+import { ListCell } from './ListCell';
 
 export const LIST_DEFAULT_PROPS = {
+  CellRendererComponent: ListCell,
   keyboardShouldPersistTaps: 'handled',
   contentContainerStyle: { paddingHorizontal: GUTTER, paddingBottom: 24 },
 } as const;
