@@ -9,8 +9,8 @@ it.each(['12.9 ч2', '12.9', '12.6 ч1'])('reports no missing part for «%s»', 
   expect(searchContent(bundledIndex, query).missingPartLabel).toBeUndefined();
 });
 
-it('answers a speed with no limit with the article, not with a part', () => {
-  expect(getFirstHitId('ехал 110 в городе')).toBe('admin:12.9');
+it.each(['ехал 110 в городе', '47 км/ч'])('answers «%s», which has no limit, with the article', (query) => {
+  expect(getFirstHitId(query)).toBe('admin:12.9');
 });
 
 it.each(['отказ от продувки', 'отказался дуть'])(

@@ -4,7 +4,7 @@ export interface SpeedQuery {
   isRepeated: boolean;
 }
 
-const EXCESS_PATTERN = /превы[сш]|перебор|сверх|быстрее|(плюс|\+) ?\d/;
+const EXCESS_PATTERN = /^на \d+ ?км[ /]?ч|превы[сш]|перебор|сверх|быстрее|(плюс|\+) ?\d/;
 const SPEED_PATTERN = /скорост|км|ехал|едет|езда|гнал|летел|несся|разогнал|ограничени|разрешен|радар/;
 /** Precedes the limit: «110 при 60», «110 вместо 60», «в зоне 60 ехал 110». */
 const LIMIT_PATTERN = /(^| )(при|вместо|где|зоне|знак[а-я]*|ограничени[а-я]+|разрешен[а-я]*) /;
@@ -12,7 +12,8 @@ const RANGE_PATTERN = /\d ?(-|–|до|но не более( чем)?( на)?) ?
 const LOWER_BOUND_PATTERN = /более|больше|свыше|выше \d|от \d/;
 const OTHER_QUANTITY_PATTERN =
   /габарит|масс[аыеу]|вес[а ]|нагрузк|перегруз|высот|ширин|длин|шум|процент|%|тонн|\d ?(см|т|кг|мин|час|дн|руб|метр|м( |$)|лет|год)/;
-const MEASURED_SPEED_PATTERN = /(ехала?|гнала?|летела?|несся|шел)( [а-я]+){0,2} \d{2,3}( |$)/;
+const MEASURED_SPEED_PATTERN =
+  /(ехала?|гнала?|летела?|несся|шел)( [а-я]+){0,2} \d{2,3}( |$)|^\d{2,3} ?км[ /]?ч$/;
 const REPEAT_PATTERN = /повтор|второй раз|снова|опять|дважды/;
 
 function getExcessKmh(text: string, [first, second]: number[]): number | undefined {
