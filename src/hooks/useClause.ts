@@ -1,25 +1,9 @@
 import { useCatalog } from '../contexts/CatalogContext';
-import type { RuleClause } from '../types/provisions';
-import { getContentRoute, parseContentId } from '../utils/contentIds';
+import { parseContentId } from '../utils/contentIds';
 import { requireValue } from '../utils/requireValue';
-import { useAppNavigation } from './useAppNavigation';
+import { useAdjacentClauses } from './useAdjacentClauses';
 import { useContentPage } from './useContentPage';
 import { useCopyText } from './useCopyText';
-
-/** The previous and the next clause, across the sections of one act. */
-export function useAdjacentClauses(clause: RuleClause) {
-  const { clauses } = useCatalog().content;
-  const navigation = useAppNavigation();
-
-  function getAdjacentClause(offset: number) {
-    const adjacentClause = clauses[clauses.indexOf(clause) + offset];
-    if (adjacentClause?.sourceId !== clause.sourceId) return undefined;
-    const { name, params } = getContentRoute(adjacentClause.id);
-    return { number: adjacentClause.number, open: () => navigation.replace(name, params) };
-  }
-
-  return { previous: getAdjacentClause(-1), next: getAdjacentClause(1) };
-}
 
 export function useClause(id: string) {
   const catalog = useCatalog();

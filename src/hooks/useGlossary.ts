@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useCatalog } from '../contexts/CatalogContext';
 import type { ContentRouteParams } from '../types/navigation';
 import { requireValue } from '../utils/requireValue';
-import { useAdjacentClauses } from './useClause';
+import { useAdjacentClauses } from './useAdjacentClauses';
 import { useContentPage } from './useContentPage';
 import { useTextFilter } from './useTextFilter';
 

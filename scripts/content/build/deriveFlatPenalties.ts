@@ -1,4 +1,5 @@
-import type { Penalty, Sanction, Subject } from '../../../src/types/penalties';
+import { listPenalties } from '../../../src/domain/fines/sanctions';
+import type { Sanction, Subject } from '../../../src/types/penalties';
 import type { Part } from '../../../src/types/provisions';
 
 type FlatPenalties = Pick<
@@ -7,10 +8,6 @@ type FlatPenalties = Pick<
 >;
 
 const CITIZEN_SUBJECTS: Subject[] = ['unspecified', 'citizen', 'driver', 'owner'];
-
-export function listPenalties(sanctions: Sanction[]): Penalty[] {
-  return sanctions.flatMap(({ alternatives }) => alternatives.flatMap(({ penalties }) => penalties));
-}
 
 function findMin(values: number[]): number | undefined {
   return values.length > 0 ? Math.min(...values) : undefined;

@@ -1,5 +1,5 @@
+import { listPenalties } from '../../../src/domain/fines/sanctions';
 import type { RulesetParams } from '../../../src/types/meta';
-import { listPenalties } from '../build/deriveFlatPenalties';
 import { getArticleId, getPartId } from '../ids';
 import type { Project } from '../loadProject';
 import type { CheckResult } from './checkResult';

@@ -2,6 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import type { ContentLinks, TextRange } from '../../types/catalog';
 import type { FineRow } from '../../types/fineTable';
+import { formatBadge } from '../../utils/formatBadge';
 import { AppText } from '../common/AppText';
 import { SanctionCells } from '../penalties/SanctionCells';
 import { LinkedText } from '../provisions/LinkedText';
@@ -13,7 +14,7 @@ interface FineCardProps {
 }
 
 export function FineCard({ row: { part, sanction }, links, findHighlights }: FineCardProps) {
-  const badge = links.getEntry(part.id)?.badge;
+  const entry = links.getEntry(part.id);
   const remarks = [
     part.detention && 'задержание ТС',
     part.sanctions.length > 1 && 'есть другие субъекты',
@@ -26,7 +27,7 @@ export function FineCard({ row: { part, sanction }, links, findHighlights }: Fin
     >
       <View className="gap-0.5">
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-          <AppText weight="heavy">{[badge?.number, badge?.detail].filter(Boolean).join(' ')}</AppText>
+          <AppText weight="heavy">{entry && formatBadge(entry)}</AppText>
           <AppText size="caption" tone="secondary" className="shrink">
             {remarks.join(' · ')}
           </AppText>

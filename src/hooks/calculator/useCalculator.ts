@@ -26,11 +26,6 @@ export function useCalculator(params: StackParamList['Calculator']) {
   const copyText = useCopyText();
   const today = useToday();
 
-  function formatLowestFine(id: string): string | undefined {
-    const rubles = getLowestFine(catalog.getPart(id)?.part.sanctions ?? []);
-    return rubles === undefined ? undefined : formatInteger(rubles);
-  }
-
   const [partId, setPartId] = useState(params?.partId);
   /** Undefined until the user types: the field then holds the part's lowest fine. */
   const [typedAmount, setTypedAmount] = useState<string>();
@@ -46,7 +41,8 @@ export function useCalculator(params: StackParamList['Calculator']) {
   const isCameraImplied =
     params && partId === params.partId ? params.isCameraRecorded : isFineCameraOnly(part?.sanctions ?? []);
   const isCameraRecorded = circumstances.camera && (chosenIsCameraRecorded ?? isCameraImplied);
-  const amountText = typedAmount ?? (partId && formatLowestFine(partId));
+  const lowestFine = part && getLowestFine(part.sanctions);
+  const amountText = typedAmount ?? (lowestFine === undefined ? undefined : formatInteger(lowestFine));
   const amount = amountText === undefined ? undefined : parseAmount(amountText);
 
   const input = dateFields.isValid &&

@@ -16,15 +16,15 @@ export function usePartPicker(onSelect: (partId: string) => void) {
     }, [articles]),
   );
 
-  function close() {
+  function closePicker() {
     setIsOpen(false);
     filter.clearQuery();
   }
 
   function selectPart(partId: string) {
-    close();
+    closePicker();
     onSelect(partId);
   }
 
-  return { isOpen, filter, open: () => setIsOpen(true), close, selectPart };
+  return { isOpen, filter, openPicker: () => setIsOpen(true), closePicker, selectPart };
 }

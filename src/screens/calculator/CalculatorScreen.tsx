@@ -17,13 +17,14 @@ import { FilteredEntryList } from '../../components/provisions/FilteredEntryList
 import { LinkedText } from '../../components/provisions/LinkedText';
 import { useCalculator } from '../../hooks/calculator/useCalculator';
 import type { ScreenProps } from '../../types/navigation';
+import { formatBadge } from '../../utils/formatBadge';
 
 const MAX_AMOUNT_INPUT_LENGTH = 30;
 
 export function CalculatorScreen({ route, navigation }: ScreenProps<'Calculator'>) {
   const { part, partEntry, partPicker, dateFields, DatePicker, view, limitation, today, links, ...form } =
     useCalculator(route.params);
-  const partName = partEntry && [partEntry.badge?.number, partEntry.badge?.detail].filter(Boolean).join(' ');
+  const partName = partEntry && formatBadge(partEntry);
   const copyButton = view && (
     <IconButton icon="content-copy" size={22} label="Копировать расчёт" onPress={form.copyResult} />
   );
@@ -45,7 +46,7 @@ export function CalculatorScreen({ route, navigation }: ScreenProps<'Calculator'
               value={partName}
               placeholder="Не выбрана"
               icon="chevron-down"
-              onPress={partPicker.open}
+              onPress={partPicker.openPicker}
               onClear={form.clearPart}
             />
             <PickerField icon="calendar-blank-outline" {...dateFields.getFieldProps('decisionDate')} />
@@ -97,7 +98,7 @@ export function CalculatorScreen({ route, navigation }: ScreenProps<'Calculator'
       </ScrollPage>
       {dateFields.pickerProps && <DatePicker {...dateFields.pickerProps} />}
       {partPicker.isOpen && (
-        <BottomSheet title="Статья и часть" isFullHeight onDismiss={partPicker.close}>
+        <BottomSheet title="Статья и часть" isFullHeight onDismiss={partPicker.closePicker}>
           <FilteredEntryList
             filter={partPicker.filter}
             placeholder="Статья или нарушение"
